@@ -1,0 +1,60 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { buildApi, type HttpOptions } from './app';
+import { connectDatabase, migrateDatabase } from './db/connection';
+import { startJobs } from './jobs/runner';
+import { assembleServices, type ServerServices } from './services/assemble';
+import type { ServerContext } from './services/context';
+
+/** How long requests under way may take to finish once the server is told to stop. */
+const DRAIN_MS = 15_000;
+const IDLE_SWEEP_MS = 50;
+
+export interface ServerOptions extends Omit<ServerContext, 'db'>, HttpOptions {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** Whether this server also takes its share of the scheduled jobs. */
+  runsJobs: boolean;
+}
+
+export interface RunningServer {
+  port: number;
+  services: ServerServices;
+  stop(): Promise<void>;
+}
+
+/** Migrates, listens and starts the jobs. */
+export async function launchServer(options: ServerOptions): Promise<RunningServer> {
+  const { mailer, provider, verifiers, now, log } = options;
+  const db = connectDatabase(options.databaseUrl, log);
+  const services = assembleServices({ db, mailer, provider, verifiers, now, log });
+  const http = createServer(buildApi(services, options));
+
+  async function drain(): Promise<void> {
+    const sweep = setInterval(() => http.closeIdleConnections(), IDLE_SWEEP_MS);
+    const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+    await once(http.close(), 'close');
+    clearInterval(sweep);
+    clearTimeout(deadline);
+  }
+
+  try {
+    await migrateDatabase(db, log);
+    await once(http.listen(options.port, options.host), 'listening');
+    const jobs = options.runsJobs ? await startJobs(services) : undefined;
+    return {
+      port: (http.address() as AddressInfo).port,
+      services,
+      async stop() {
+        await Promise.all([drain(), jobs?.stop()]);
+        await db.$client.end();
+      },
+    };
+  } catch (error) {
+    http.close();
+    await db.$client.end();
+    throw error;
+  }
+}

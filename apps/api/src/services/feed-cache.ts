@@ -1,0 +1,157 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import type { FeedPart } from '@catkin/core/air/readings';
+import type { FeedHour } from '@catkin/core/feed/feed-hour';
+import { FORECAST_DAY_COUNT, MAX_FEED_AGE_MS } from '@catkin/core/forecast/forecast';
+import { cellId, type Coordinates } from '@catkin/core/place/grid';
+import { DAY_MS, HOUR_MS } from '@catkin/core/time/instants';
+import { datesEnding, daysApart, localDateAt, shiftDate } from '@catkin/core/time/local-time';
+import { and, between, eq, sql } from 'drizzle-orm';
+import type { DateSpan } from '../adapters/environment-provider';
+import { feedDays } from '../db/schema';
+import type { ServerContext } from './context';
+import type { Throttle } from './rate-limits';
+
+export const FEED_REFRESH_MS = HOUR_MS;
+/** From a day's start until the feed has stopped revising it. */
+const SETTLES_AFTER_MS = DAY_MS + 12 * HOUR_MS;
+/** How long an asker waits for a slow feed when there is something cached to show instead. */
+const PATIENCE_MS = 3000;
+
+interface CachedDay {
+  hours: FeedHour[];
+  fetchedAt: number;
+  /** Due for a refresh that the feed could not give. */
+  stale: boolean;
+}
+
+/** By UTC date. A day with nothing usable is missing. */
+export type CachedDays = ReadonlyMap<string, CachedDay>;
+
+export interface FeedRequest {
+  cell: Coordinates;
+  span: DateSpan;
+  /** Hours that ought to have values: a day that lacks one is asked for again. */
+  expected: readonly number[];
+  /** Whose allowance pays for a call to the feed. Jobs have none. */
+  userId?: string;
+}
+
+type StoredDay = Pick<typeof feedDays.$inferSelect, 'date' | 'hours' | 'fetchedAt'>;
+
+export const utcDate = (ms: number): string => localDateAt(ms, 0);
+
+/** The UTC days that hold the five local days of any place on Earth. Asking for all of them shares one call. */
+export function liveSpan(now: number): DateSpan {
+  return { first: shiftDate(utcDate(now), -1), last: shiftDate(utcDate(now), FORECAST_DAY_COUNT) };
+}
+
+export function hourIn(days: CachedDays, at: number): FeedHour | undefined {
+  return days.get(utcDate(at))?.hours.find((hour) => hour.at === at);
+}
+
+/** The air's and the weather's hours as one series. */
+export function joinParts(parts: readonly CachedDays[]): Map<number, FeedHour> {
+  const joined = new Map<number, FeedHour>();
+  for (const day of parts.flatMap((days) => [...days.values()])) {
+    for (const hour of day.hours) joined.set(hour.at, { ...joined.get(hour.at), ...hour });
+  }
+  return joined;
+}
+
+function usableDays(stored: readonly StoredDay[], expected: readonly number[], now: number): CachedDays {
+  const days = new Map<string, CachedDay>();
+  for (const { date, hours, fetchedAt } of stored) {
+    const isSettled =
+      hours.length === DAY_MS / HOUR_MS && fetchedAt.getTime() - Date.parse(date) >= SETTLES_AFTER_MS;
+    const age = isSettled ? 0 : now - fetchedAt.getTime();
+    if (age < MAX_FEED_AGE_MS)
+      days.set(date, { hours, fetchedAt: fetchedAt.getTime(), stale: age >= FEED_REFRESH_MS });
+  }
+  for (const at of expected) {
+    const day = days.get(utcDate(at));
+    if (day && !hourIn(days, at)) day.stale = true;
+  }
+  return days;
+}
+
+/** The feed, behind a PostgreSQL cache by grid cell and UTC day. A feed that is down leaves what is cached. */
+export class FeedCache {
+  private readonly underWay = new Map<string, Promise<unknown>>();
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly throttle: Throttle,
+  ) {}
+
+  async read(request: FeedRequest): Promise<Record<FeedPart, CachedDays>> {
+    const readOnce = (part: FeedPart): Promise<CachedDays> =>
+      this.shared(['read', part, request.cell, request.span], () => this.readPart(part, request));
+    const [air, weather] = await Promise.all([readOnce('air'), readOnce('weather')]);
+    return { air, weather };
+  }
+
+  /** Simultaneous askers of the same thing share one answer. */
+  private shared<Result>(subject: unknown[], work: () => Promise<Result>): Promise<Result> {
+    const key = JSON.stringify(subject);
+    if (!this.underWay.has(key)) {
+      const answer = work().finally(() => this.underWay.delete(key));
+      this.underWay.set(key, answer);
+    }
+    return this.underWay.get(key) as Promise<Result>;
+  }
+
+  private async readPart(part: FeedPart, { cell, span, expected, userId }: FeedRequest): Promise<CachedDays> {
+    const { db, now } = this.context;
+    const stored = await db
+      .select({ date: feedDays.date, hours: feedDays.hours, fetchedAt: feedDays.fetchedAt })
+      .from(feedDays)
+      .where(
+        and(
+          eq(feedDays.cell, cellId(cell)),
+          eq(feedDays.part, part),
+          between(feedDays.date, span.first, span.last),
+        ),
+      );
+    const held = usableDays(stored, expected, now());
+    const due = datesIn(span).filter((date) => held.get(date)?.stale ?? true);
+    const [first, last] = [due[0], due.at(-1)];
+    if (!first || !last) return held;
+
+    if (userId) await this.throttle.spend('feedLookupsPerUser', userId);
+    const fetching = this.shared(['fetch', part, cell, first, last], () =>
+      this.fetch(part, cell, { first, last }),
+    );
+    const canFallBack = expected.length > 0 && expected.every((at) => hourIn(held, at));
+    const fetched = await (canFallBack
+      ? Promise.race([fetching, pause(PATIENCE_MS, [], { ref: false })])
+      : fetching);
+    const news = fetched.filter(({ date, hours }) => hours.length > 0 || !held.get(date)?.hours.length);
+    return usableDays([...stored, ...news], [], now());
+  }
+
+  private async fetch(part: FeedPart, cell: Coordinates, span: DateSpan): Promise<StoredDay[]> {
+    const { db, provider, now, log } = this.context;
+    try {
+      const hoursOn = new Map<string, FeedHour[]>(datesIn(span).map((date) => [date, []]));
+      for (const hour of await provider.hours(part, cell, span)) hoursOn.get(utcDate(hour.at))?.push(hour);
+      const days = [...hoursOn].map(([date, hours]) => ({ date, hours, fetchedAt: new Date(now()) }));
+      await db
+        .insert(feedDays)
+        .values(days.map((day) => ({ ...day, cell: cellId(cell), part })))
+        .onConflictDoUpdate({
+          target: [feedDays.cell, feedDays.part, feedDays.date],
+          set: { hours: sql`excluded.hours`, fetchedAt: sql`excluded.fetched_at` },
+          // A feed that has lost its data answers with nulls, which must not erase what it said before.
+          setWhere: sql`json_array_length(excluded.hours) > 0 or json_array_length(${feedDays.hours}) = 0`,
+        });
+      return days;
+    } catch (err) {
+      log.warn({ err, part }, 'feed unavailable');
+      return [];
+    }
+  }
+}
+
+export function datesIn({ first, last }: DateSpan): string[] {
+  return datesEnding(last, daysApart(first, last) + 1);
+}

@@ -1,0 +1,97 @@
+import { checkRecord } from '@catkin/core/api/record-schemas';
+import { winningStates } from '@catkin/core/sync/merge';
+import { SYNC_BATCH_RECORDS } from '@catkin/core/sync/records';
+import type { SyncPage, SyncReceipt, SyncRecord, SyncRefusal } from '@catkin/core/sync/records';
+import { and, asc, eq, gt, lte, sql } from 'drizzle-orm';
+import type { Queries } from '../db/connection';
+import { accounts, records } from '../db/schema';
+import { Failure } from '../failure';
+import { faultIn } from '../input';
+import { affectsAlerts, redrawAlertWatches } from './alert-watches';
+import type { ServerContext } from './context';
+
+function sortUpload(uploaded: readonly unknown[]): { valid: SyncRecord[]; refused: SyncRefusal[] } {
+  const valid: SyncRecord[] = [];
+  const refused: SyncRefusal[] = [];
+  uploaded.forEach((record, index) => {
+    try {
+      valid.push(checkRecord(record));
+    } catch (error) {
+      refused.push({ index, ...faultIn(error, 'record') });
+    }
+  });
+  return { valid, refused };
+}
+
+async function heldStates(db: Queries, userId: string, wanted: readonly SyncRecord[]): Promise<SyncRecord[]> {
+  // The limit keeps this one index probe per record, whatever the planner believes of the user's size.
+  const { rows } = await db.execute<{ state: SyncRecord }>(sql`
+    select held.state
+    from unnest(${sql.param(wanted.map(({ id }) => id))}::text[], ${sql.param(wanted.map(({ kind }) => kind))}::text[])
+      as wanted (id, kind),
+    lateral (
+      select state from ${records} where id = wanted.id and kind = wanted.kind and user_id = ${userId} limit 1
+    ) held`);
+  return rows.map(({ state }) => state);
+}
+
+async function storeStates(
+  db: Queries,
+  userId: string,
+  after: number,
+  states: readonly SyncRecord[],
+): Promise<void> {
+  await db.execute(sql`
+    insert into ${records} (user_id, kind, id, position, state)
+    select ${userId}, state ->> 'kind', state ->> 'id', ${after} + rank, state
+    from json_array_elements(${JSON.stringify(states)}::json) with ordinality as upload (state, rank)
+    on conflict (id, kind, user_id) do update set position = excluded.position, state = excluded.state`);
+  await db
+    .update(accounts)
+    .set({ syncCursor: after + states.length })
+    .where(eq(accounts.id, userId));
+}
+
+function cursorIn([account]: { cursor: number }[]): number {
+  if (!account) throw new Failure('unauthorized', 'This account has been deleted.');
+  return account.cursor;
+}
+
+const selectCursor = (db: Queries, userId: string) =>
+  db.select({ cursor: accounts.syncCursor }).from(accounts).where(eq(accounts.id, userId));
+
+export class RecordSync {
+  constructor(private readonly context: ServerContext) {}
+
+  async pull(userId: string, after: number): Promise<SyncPage> {
+    const { db } = this.context;
+    const latest = cursorIn(await selectCursor(db, userId));
+    if (after > latest) {
+      throw new Failure(
+        'cursor_ahead',
+        'The server holds less than this cursor has seen. Upload everything again.',
+      );
+    }
+    if (after === latest) return { records: [], cursor: latest, hasMore: false };
+    const rows = await db
+      .select({ position: records.position, state: records.state })
+      .from(records)
+      .where(and(eq(records.userId, userId), gt(records.position, after), lte(records.position, latest)))
+      .orderBy(asc(records.position))
+      .limit(SYNC_BATCH_RECORDS);
+    const cursor = rows[SYNC_BATCH_RECORDS - 1]?.position ?? latest;
+    return { records: rows.map(({ state }) => state), cursor, hasMore: cursor < latest };
+  }
+
+  async push(userId: string, uploaded: readonly unknown[]): Promise<SyncReceipt> {
+    const { valid, refused } = sortUpload(uploaded);
+    return this.context.db.transaction(async (tx) => {
+      // One user's uploads take turns, so positions commit in order and no cursor can pass a late one.
+      const cursorBefore = cursorIn(await selectCursor(tx, userId).for('no key update'));
+      const winners = winningStates(valid, await heldStates(tx, userId, valid));
+      if (winners.length > 0) await storeStates(tx, userId, cursorBefore, winners);
+      if (winners.some(affectsAlerts)) await redrawAlertWatches(tx, userId, this.context.now());
+      return { refused, cursorBefore, cursor: cursorBefore + winners.length };
+    });
+  }
+}
