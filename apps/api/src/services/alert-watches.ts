@@ -1,13 +1,9 @@
 import { ALERT_TYPES, withDefaultAlertSettings } from '@catkin/core/alerts/settings';
-import type { RecordData, RecordKind, SyncRecord } from '@catkin/core/sync/records';
+import type { RecordData, RecordKind } from '@catkin/core/sync/records';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queries } from '../db/connection';
 import { queueUserAlerts } from '../db/job-queue';
 import { alerts, alertWatches, records } from '../db/schema';
-
-export function affectsAlerts({ kind }: SyncRecord): boolean {
-  return kind === 'home' || kind === 'location' || kind === 'alertSetting';
-}
 
 async function readData<Kind extends RecordKind>(
   db: Queries,

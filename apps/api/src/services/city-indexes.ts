@@ -33,8 +33,14 @@ export class MetroIndexes {
     const byCity = new Map(rows.map((row) => [row.cityId, row]));
     return {
       cities: METRO_AREAS.map((city) => {
-        const { date = null, pollenIndex = null, pollutionIndex = null } = byCity.get(city.id) ?? {};
-        return { ...city, ...toCell(city), date, pollenIndex, pollutionIndex };
+        const { endsAt, pollenIndex = null, pollutionIndex = null } = byCity.get(city.id) ?? {};
+        return {
+          ...city,
+          ...toCell(city),
+          endsAt: endsAt?.toISOString() ?? null,
+          pollenIndex,
+          pollutionIndex,
+        };
       }),
       fetchedAt: rows[0]?.fetchedAt.toISOString() ?? null,
       credit: provider.credit,

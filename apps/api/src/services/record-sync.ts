@@ -1,13 +1,13 @@
 import { checkRecord } from '@catkin/core/api/record-schemas';
 import { winningStates } from '@catkin/core/sync/merge';
-import { SYNC_BATCH_RECORDS } from '@catkin/core/sync/records';
+import { affectsAlerts, SYNC_BATCH_RECORDS } from '@catkin/core/sync/records';
 import type { SyncPage, SyncReceipt, SyncRecord, SyncRefusal } from '@catkin/core/sync/records';
 import { and, asc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Queries } from '../db/connection';
 import { accounts, records } from '../db/schema';
 import { Failure } from '../failure';
 import { faultIn } from '../input';
-import { affectsAlerts, redrawAlertWatches } from './alert-watches';
+import { redrawAlertWatches } from './alert-watches';
 import type { ServerContext } from './context';
 
 function sortUpload(uploaded: readonly unknown[]): { valid: SyncRecord[]; refused: SyncRefusal[] } {
@@ -90,7 +90,8 @@ export class RecordSync {
       const cursorBefore = cursorIn(await selectCursor(tx, userId).for('no key update'));
       const winners = winningStates(valid, await heldStates(tx, userId, valid));
       if (winners.length > 0) await storeStates(tx, userId, cursorBefore, winners);
-      if (winners.some(affectsAlerts)) await redrawAlertWatches(tx, userId, this.context.now());
+      if (winners.some(({ kind }) => affectsAlerts(kind)))
+        await redrawAlertWatches(tx, userId, this.context.now());
       return { refused, cursorBefore, cursor: cursorBefore + winners.length };
     });
   }

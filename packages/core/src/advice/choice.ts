@@ -1,8 +1,9 @@
 import { rankAllergens, rankPollutants, pollenBand, type Band } from '../air/bands';
-import { isPollutant, type AirFactor, type Factor } from '../air/factors';
+import { isPollutant, isWeather, type AirFactor } from '../air/factors';
 import type { AlertLevel } from '../alerts/alert';
 import type { DailyForecast } from '../forecast/forecast';
 import { CAUTION_BAND, isThundery } from '../forecast/outdoors';
+import { isHardDay, type Verdict } from '../report/analysis/findings';
 import { DAY_MS } from '../time/instants';
 import type { AdviceItem, AdviceTrigger } from './advice-item';
 
@@ -18,6 +19,8 @@ interface Topic {
   /** On the US AQI, for a pollutant or overall air quality. */
   aqi?: number;
 }
+
+const COLD_DRY_AIR: Topic = { trigger: 'coldDryAir', band: 1 };
 
 function triggerFor(factor: AirFactor): AdviceTrigger {
   if (factor === 'birch' || factor === 'alder' || factor === 'olive') return 'treePollen';
@@ -52,7 +55,7 @@ export function adviceForAlert(library: readonly AdviceItem[], level: AlertLevel
   return itemOfTheDay(itemsOn(library, topicOf(level.cause, level.band, level.value), false), level.date);
 }
 
-function topicOfDay(day: DailyForecast, personalTrigger: Factor | null): Topic | null {
+function topicOfDay(day: DailyForecast, verdict: Verdict | null): Topic | null {
   const levels = [...rankAllergens(day.allergenLevels), ...rankPollutants(day.subIndexes)];
   const topics = levels.map(({ factor, band, value }) => ({ factor, ...topicOf(factor, band, value) }));
   const overall =
@@ -63,10 +66,13 @@ function topicOfDay(day: DailyForecast, personalTrigger: Factor | null): Topic |
   if (grassBand >= CAUTION_BAND && day.hours.some(isThundery))
     return { trigger: 'thunderstorm', band: grassBand };
   // A person's own trigger comes first, unless the air is unhealthy for everyone.
-  const own = topics.find(({ factor, band }) => factor === personalTrigger && band >= NOTICEABLE_BAND);
+  const isColdOrDryForThem = verdict?.direction === 'low' && isHardDay(verdict, day.means[verdict.factor]);
+  const own = isColdOrDryForThem
+    ? COLD_DRY_AIR
+    : topics.find(({ factor, band }) => factor === verdict?.factor && band >= NOTICEABLE_BAND);
   if (own && (day.pollutionIndex ?? 0) < UNHEALTHY_BAND) return own;
   if (worst && worst.band >= CAUTION_BAND) return worst;
-  if (day.tempMax !== null && day.tempMax <= COLD_DAY_MAX_C) return { trigger: 'coldDryAir', band: 1 };
+  if (day.tempMax !== null && day.tempMax <= COLD_DAY_MAX_C) return COLD_DRY_AIR;
   if (worst && worst.band >= NOTICEABLE_BAND) return worst;
   // Without a pollution index nobody knows that the day is good.
   if (day.pollutionIndex !== null) return { trigger: 'goodDay', band: 1 };
@@ -75,8 +81,8 @@ function topicOfDay(day: DailyForecast, personalTrigger: Factor | null): Topic |
 
 export interface AdviceReader {
   hasAsthma: boolean;
-  /** The factor that their report names, if it names one. */
-  trigger: Factor | null;
+  /** What their report says, if anything. */
+  verdict: Verdict | null;
 }
 
 export function adviceForDay(
@@ -84,22 +90,21 @@ export function adviceForDay(
   day: DailyForecast,
   reader: AdviceReader,
 ): AdviceItem | undefined {
-  const topic = topicOfDay(day, reader.trigger);
+  const topic = topicOfDay(day, reader.verdict);
   return topic ? itemOfTheDay(itemsOn(library, topic, reader.hasAsthma), day.date) : undefined;
 }
 
 /** What helps against a trigger on the days when it is bad. Only cold or dry weather has guidance, not warm or humid. */
 export function adviceAgainst(
   library: readonly AdviceItem[],
-  trigger: { factor: Factor; direction: 'high' | 'low' },
+  trigger: Pick<Verdict, 'factor' | 'direction'>,
   hasAsthma: boolean,
 ): AdviceItem[] {
   const { factor, direction } = trigger;
-  const isWeather = factor === 'tempC' || factor === 'humidity';
-  if (isWeather && direction === 'high') return [];
+  if (isWeather(factor) && direction === 'high') return [];
   return itemsOn(
     library,
-    { trigger: isWeather ? 'coldDryAir' : triggerFor(factor), band: CAUTION_BAND },
+    { trigger: isWeather(factor) ? 'coldDryAir' : triggerFor(factor), band: CAUTION_BAND },
     hasAsthma,
   );
 }

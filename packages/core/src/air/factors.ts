@@ -27,10 +27,10 @@ export function isPollen(name: string): name is Pollen {
   return (POLLENS as readonly string[]).includes(name);
 }
 
-export function isAllergen(name: string): name is Allergen {
-  return (ALLERGENS as readonly string[]).includes(name);
-}
-
 export function isPollutant(name: string): name is Pollutant {
   return (POLLUTANTS as readonly string[]).includes(name);
+}
+
+export function isWeather(factor: Factor): factor is Exclude<Factor, AirFactor> {
+  return factor === 'tempC' || factor === 'humidity';
 }

@@ -1,14 +1,15 @@
 import { DAY_MS } from '../time/instants';
-import { localTimeAt, type Clock } from '../time/local-time';
+import { daysApart, localTimeAt, type Clock } from '../time/local-time';
 import { ALERT_TIME, ALERTS_KEPT_DAYS, isWanted, type Alert } from './alert';
-import type { AlertSetting } from './settings';
+import { ALERT_TYPES, type AlertSetting } from './settings';
 
 const NIGHT_STARTS = '22:00';
 
 /** An alert on the phone. Once `showAt` has passed, the system has shown it, with the app running or not. */
 export interface HeldAlert {
   alert: Alert;
-  showAt: number;
+  /** Null when no notification is arranged for it. */
+  showAt: number | null;
 }
 
 /** One notification: a pollen alert, or the pollution and air-quality alerts that fall due together. */
@@ -26,7 +27,9 @@ export interface DeliveryPlan {
   notices: AlertNotice[];
 }
 
-function groupIntoNotices(due: readonly HeldAlert[], clock: Clock): AlertNotice[] {
+type DueAlert = HeldAlert & { showAt: number };
+
+function groupIntoNotices(due: readonly DueAlert[], clock: Clock): AlertNotice[] {
   const notices = new Map<string, AlertNotice>();
   // The pollution alert leads a shared notice, since it names the pollutant.
   const named = [...due].sort((a, b) => Number(a.alert.type === 'aqi') - Number(b.alert.type === 'aqi'));
@@ -45,25 +48,31 @@ function groupIntoNotices(due: readonly HeldAlert[], clock: Clock): AlertNotice[
 export function planDelivery(
   raised: readonly Alert[],
   held: readonly HeldAlert[],
-  settings: readonly AlertSetting[],
-  clock: Clock,
+  { settings, mayNotify, clock }: { settings: readonly AlertSetting[]; mayNotify: boolean; clock: Clock },
 ): DeliveryPlan {
   const now = clock.now();
   const latest = new Map(raised.map((alert) => [alert.id, alert]));
   const shown = held
-    .filter(({ showAt }) => showAt <= now)
+    .filter(({ showAt }) => showAt !== null && showAt <= now)
     .map(({ alert, showAt }) => ({ alert: latest.get(alert.id) ?? alert, showAt }));
   for (const { alert } of shown) latest.delete(alert.id);
 
-  const missed: HeldAlert[] = [];
-  const due: HeldAlert[] = [];
+  const listedOnly: HeldAlert[] = [];
+  const due: DueAlert[] = [];
   for (const alert of latest.values()) {
-    const notifyAt = Date.parse(alert.notifyAt);
-    if (Date.parse(alert.endsAt) <= now) missed.push({ alert, showAt: notifyAt });
-    else if (isWanted(alert, settings)) due.push({ alert, showAt: Math.max(notifyAt, now) });
+    const notifies = mayNotify && Date.parse(alert.endsAt) > now && isWanted(alert, settings);
+    if (notifies) due.push({ alert, showAt: Math.max(Date.parse(alert.notifyAt), now) });
+    else listedOnly.push({ alert, showAt: null });
   }
-  return {
-    held: [...shown, ...missed, ...due].filter(({ showAt }) => now - showAt < ALERTS_KEPT_DAYS * DAY_MS),
-    notices: groupIntoNotices(due, clock),
-  };
+  const isRecent = ({ alert }: HeldAlert): boolean =>
+    now - Date.parse(alert.endsAt) < ALERTS_KEPT_DAYS * DAY_MS;
+  return { held: [...shown, ...listedOnly, ...due].filter(isRecent), notices: groupIntoNotices(due, clock) };
+}
+
+/** The alerts whose time has come, newest first. */
+export function arrivedAlerts(held: readonly HeldAlert[], now: number): Alert[] {
+  return held
+    .filter(({ alert, showAt }) => (showAt ?? Date.parse(alert.notifyAt)) <= now)
+    .map(({ alert }) => alert)
+    .sort((a, b) => daysApart(a.date, b.date) || ALERT_TYPES.indexOf(a.type) - ALERT_TYPES.indexOf(b.type));
 }

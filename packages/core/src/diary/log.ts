@@ -56,6 +56,13 @@ export interface LogWithAir {
   snapshot: EnvSnapshot | null;
 }
 
+/** Some days of one person's diary. */
+export interface DiarySlice {
+  /** Newest first. */
+  logs: LogWithAir[];
+  clearDays: ClearDay[];
+}
+
 const JOIN_WINDOW_MS = 2 * MINUTE_MS;
 const LATE_REMINDER_TAP_MS = 6 * HOUR_MS;
 

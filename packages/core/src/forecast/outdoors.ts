@@ -1,18 +1,27 @@
 import { aqiBand, pollenBand, type Band } from '../air/bands';
 import type { DailyForecast, ForecastHour } from './forecast';
+import { skyOf } from './sky';
 
 const DAY_STARTS = '06:00';
 const DAY_ENDS = '21:00';
 /** From this band on, guidance asks sensitive people to take care outdoors. */
 export const CAUTION_BAND = 3;
-const FIRST_THUNDER_CODE = 95;
 
 export function isDaytime({ time }: ForecastHour): boolean {
   return time >= DAY_STARTS && time < DAY_ENDS;
 }
 
 export function isThundery({ weatherCode }: ForecastHour): boolean {
-  return weatherCode !== null && weatherCode >= FIRST_THUNDER_CODE;
+  return skyOf(weatherCode) === 'thunder';
+}
+
+function daytimeFrom(day: DailyForecast, thisHour: string): ForecastHour[] {
+  return day.hours.filter((hour) => isDaytime(hour) && hour.at >= thisHour);
+}
+
+/** The days that can still be planned: today drops out once its daytime is over. */
+export function daysStillAhead(days: readonly DailyForecast[], thisHour: string): DailyForecast[] {
+  return days.filter((day) => daytimeFrom(day, thisHour).length > 0);
 }
 
 interface Burden<Item> {
@@ -67,7 +76,7 @@ export type BestHours = { kind: 'hours'; from: string; to: string } | { kind: 'n
 
 /** The longest stretch of the day's lightest daytime hours that are still to come, if they are below the caution band. */
 export function bestHoursOutside(day: DailyForecast, thisHour: string): BestHours {
-  const ahead = day.hours.filter((hour) => isDaytime(hour) && hour.at >= thisHour);
+  const ahead = daytimeFrom(day, thisHour);
   if (ahead.length === 0) return { kind: 'over' };
   const ranked = lightestFirst(ahead, (hour) => [pollenBand(hour.pollen), aqiBand(hour.aqi)]);
   if (ranked.length < ahead.length / 2) return { kind: 'unknown' };

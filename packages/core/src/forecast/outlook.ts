@@ -1,5 +1,5 @@
 import { aqiBand, pollenBand, rankPollens, rankPollutants, type Band } from '../air/bands';
-import { ALLERGENS, FACTORS, isPollen, isPollutant, levelsOf, POLLUTANTS } from '../air/factors';
+import { ALLERGENS, FACTORS, isPollen, isPollutant, isWeather, levelsOf, POLLUTANTS } from '../air/factors';
 import type { AirFactor, Pollen, Pollutant } from '../air/factors';
 import { FEED_PARTS, type FeedPart } from '../air/readings';
 import { isoAt } from '../time/instants';
@@ -12,8 +12,6 @@ export interface Outlook extends Forecast {
   thisHour: ForecastHour;
 }
 
-const WEATHER_FACTORS: readonly string[] = ['tempC', 'humidity'];
-
 /** A day with its air from one source and its weather from another. A missing source leaves nulls. */
 function spliceDay(day: DailyForecast, air?: DailyForecast, weather?: DailyForecast): DailyForecast {
   return {
@@ -24,10 +22,7 @@ function spliceDay(day: DailyForecast, air?: DailyForecast, weather?: DailyForec
     allergenLevels: air?.allergenLevels ?? levelsOf(ALLERGENS, () => null),
     subIndexes: air?.subIndexes ?? levelsOf(POLLUTANTS, () => null),
     ...levelsOf(['tempMin', 'tempMax', 'weatherCode'], (key) => weather?.[key] ?? null),
-    means: levelsOf(
-      FACTORS,
-      (factor) => (WEATHER_FACTORS.includes(factor) ? weather : air)?.means[factor] ?? null,
-    ),
+    means: levelsOf(FACTORS, (factor) => (isWeather(factor) ? weather : air)?.means[factor] ?? null),
     hours: day.hours.map((hour, index) => ({
       ...hour,
       ...levelsOf(['pollen', 'aqi', 'pm25'], (key) => air?.hours[index]?.[key] ?? null),

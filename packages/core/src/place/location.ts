@@ -29,8 +29,8 @@ export interface City extends Place {
 }
 
 export interface CityToday extends City {
-  /** The city's own date that the indexes are for; null while there are none. */
-  date: string | null;
+  /** The end of the city's own day, which the indexes are for; null while there are none. */
+  endsAt: string | null;
   pollenIndex: Band | null;
   pollutionIndex: Band | null;
 }

@@ -2,6 +2,8 @@ import { mean } from 'simple-statistics';
 import { POLLUTANTS, type Levels, type Pollutant } from '../air/factors';
 import type { EnvSnapshot } from '../air/readings';
 
+const TOP_POLLUTANTS = 3;
+
 export interface Exposure {
   factor: Pollutant;
   /** The mean US AQI sub-index when logging; null if the provider gave none. */
@@ -23,7 +25,7 @@ function meanOfKnown(values: readonly (number | null | undefined)[]): number | n
   return known.length > 0 ? mean(known) : null;
 }
 
-/** The pollutants that a person was exposed to, worst first by sub-index. */
+/** The main pollutants that a person was exposed to, worst first by sub-index. */
 export function exposureOf(logs: readonly ExposedLog[]): Exposure[] {
   const moments = logs.map(({ snapshot, areaByHour }) => ({
     snapshot,
@@ -37,5 +39,7 @@ export function exposureOf(logs: readonly ExposedLog[]): Exposure[] {
     const isComparable = measured.every(({ usual }) => usual);
     const area = isComparable ? meanOfKnown(measured.map(({ usual }) => usual?.[factor])) : null;
     return [{ factor, subIndex, personal, area }];
-  }).sort((a, b) => (b.subIndex ?? -1) - (a.subIndex ?? -1));
+  })
+    .sort((a, b) => (b.subIndex ?? -1) - (a.subIndex ?? -1))
+    .slice(0, TOP_POLLUTANTS);
 }

@@ -23,8 +23,18 @@ export interface PlaceHistory extends Coordinates {
   days: PastDay[];
   /** For each window, every pollutant's mean concentration in each of the 24 UTC hours of the day. */
   hourlyMeans: Record<ReportWindow, Levels<Pollutant>[]>;
-  /** The weather feed was down, so temperature and humidity are null for now. */
+  /** The weather feed was down, so temperature and humidity are missing for now. */
   weatherFailed: boolean;
   fetchedAt: string;
   credit: string;
+}
+
+/** A new reply, keeping the temperature and humidity of the cached one if its own weather failed. */
+export function withCachedWeather(fresh: PlaceHistory, cached: PlaceHistory | undefined): PlaceHistory {
+  if (!fresh.weatherFailed) return fresh;
+  const days = fresh.days.map((day) => {
+    const { tempC = null, humidity = null } = cached?.days.find(({ date }) => date === day.date) ?? {};
+    return { ...day, tempC, humidity };
+  });
+  return { ...fresh, days };
 }

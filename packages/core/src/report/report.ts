@@ -1,4 +1,4 @@
-import type { ClearDay, LogWithAir, SymptomLog } from '../diary/log';
+import type { DiarySlice, SymptomLog } from '../diary/log';
 import { totalSeverity } from '../diary/symptoms';
 import type { Place } from '../place/location';
 import { datesEnding, shiftDate } from '../time/local-time';
@@ -11,12 +11,10 @@ import { exposureOf, type Exposure } from './exposure';
 import type { PastDay, PlaceHistory, ReportWindow } from './history';
 import { areaIndexOf, areasOf, closestTo } from './places';
 
-export interface ReportSource {
+/** Whatever lies outside the window is ignored. */
+export interface ReportSource extends DiarySlice {
   today: string;
   window: ReportWindow;
-  /** One person's. Those outside the window are ignored. */
-  logs: readonly LogWithAir[];
-  clearDays: readonly ClearDay[];
 }
 
 export interface ReportDay {

@@ -60,3 +60,7 @@ export interface SyncReceipt {
 export function recordKey({ kind, id }: { kind: string; id: string }): string {
   return `${kind}/${id}`;
 }
+
+export function affectsAlerts(kind: RecordKind): boolean {
+  return kind === 'home' || kind === 'location' || kind === 'alertSetting';
+}

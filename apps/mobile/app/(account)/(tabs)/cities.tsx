@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Cities } from '../../../src/components/places/Cities';
+
+export default function CitiesRoute(): ReactElement {
+  return <Cities />;
+}

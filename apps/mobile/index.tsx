@@ -1,0 +1,14 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { launchCatkin } from './src/launch';
+import { refreshInBackground } from './src/platform/expo/background-refresh';
+import { phoneServices } from './src/platform/expo/phone-services';
+
+const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+if (typeof apiUrl !== 'string') throw new Error('This build was made without CATKIN_API_URL.');
+
+// No billing is handed in until the binding to the stores exists: see docs/stores.md.
+const catkin = launchCatkin({ ...phoneServices(), apiUrl, billing: null });
+refreshInBackground(catkin.refresh);
+registerRootComponent(catkin.App);

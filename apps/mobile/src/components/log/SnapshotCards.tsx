@@ -1,0 +1,90 @@
+import { aqiBand, rankAllergens, rankPollutants } from '@catkin/core/air/bands';
+import { ALLERGENS, levelsOf, POLLUTANTS } from '@catkin/core/air/factors';
+import { readingOf, type EnvSnapshot } from '@catkin/core/air/readings';
+import type { ReactElement } from 'react';
+import { MIN_TAP_PT } from '../../constants/spacing';
+import { useFamily } from '../../hooks/use-family';
+import { absenceText, airText, factorName, figure, measure, unitOf } from '../../i18n/air';
+import { logDetailText } from '../../i18n/logging';
+import { rankedFirst } from '../forecast/DayDetail';
+import { FactorRow } from '../forecast/FactorRow';
+import { Card } from '../kit/Card';
+import { GlyphLine } from '../kit/GlyphLine';
+import { Row } from '../kit/Layout';
+import { LevelTag } from '../kit/LevelTag';
+import { Words } from '../kit/Words';
+
+function StillToCome({ title }: { title: string }): ReactElement {
+  return (
+    <Card title={title}>
+      <GlyphLine icon="hourglass-outline">{logDetailText.toCome}</GlyphLine>
+    </Card>
+  );
+}
+
+function WeatherCard({ snapshot }: { snapshot: EnvSnapshot }): ReactElement {
+  const { units } = useFamily();
+  return (
+    <Card title={airText.weather}>
+      {(['tempC', 'humidity'] as const).map((factor) => {
+        const value = snapshot[factor];
+        return (
+          <Row key={factor} wrap spread>
+            <Words>{factorName[factor]}</Words>
+            <Words ink="secondary">
+              {value === null ? absenceText.noSource : measure(factor, value, units)}
+            </Words>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}
+
+function AirCards({ snapshot }: { snapshot: EnvSnapshot }): ReactElement {
+  const allergens = levelsOf(ALLERGENS, (allergen) => readingOf(snapshot, allergen));
+  return (
+    <>
+      <Card tight title={airText.allergens} aside={logDetailText.perCubicMetre}>
+        {rankedFirst(rankAllergens(allergens), ALLERGENS).map((factor) => (
+          <FactorRow key={factor} factor={factor} level={allergens[factor]} absence="noSource" />
+        ))}
+      </Card>
+      <Card tight title={airText.pollutants} aside={unitOf('pm25', 'metric')}>
+        {rankedFirst(rankPollutants(snapshot.subIndexes), POLLUTANTS).map((factor) => (
+          <FactorRow
+            key={factor}
+            factor={factor}
+            level={snapshot.subIndexes[factor]}
+            shown={snapshot[factor]}
+            absence="noSource"
+          />
+        ))}
+        <Row style={{ minHeight: MIN_TAP_PT }}>
+          <Words variant="strong" fill>
+            {airText.aqi}
+          </Words>
+          {snapshot.aqi !== null && <Words variant="small">{figure(snapshot.aqi)}</Words>}
+          <LevelTag kind="pollution" band={aqiBand(snapshot.aqi)} />
+        </Row>
+      </Card>
+      <Words variant="small">{logDetailText.bandsLag}</Words>
+    </>
+  );
+}
+
+/** The whole snapshot, or which part of it is still to come. */
+export function SnapshotCards({ snapshot }: { snapshot: EnvSnapshot | null }): ReactElement {
+  const [awaitsAir, awaitsWeather] = [
+    snapshot?.pending.includes('air'),
+    snapshot?.pending.includes('weather'),
+  ];
+  if (!snapshot || (awaitsAir && awaitsWeather)) return <StillToCome title={logDetailText.snapshot} />;
+  return (
+    <>
+      {awaitsWeather ? <StillToCome title={airText.weather} /> : <WeatherCard snapshot={snapshot} />}
+      {awaitsAir ? <StillToCome title={logDetailText.snapshot} /> : <AirCards snapshot={snapshot} />}
+      <Words variant="small">{snapshot.credit}</Words>
+    </>
+  );
+}

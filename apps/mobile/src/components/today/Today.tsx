@@ -1,0 +1,92 @@
+import { adviceForDay } from '@catkin/core/advice/choice';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../hooks/use-account';
+import { useAdviceLibrary } from '../../hooks/use-advice';
+import { useFamily, useSelectedProfile, useViewedPlace } from '../../hooks/use-family';
+import { useLocalDate } from '../../hooks/use-now';
+import { useOutlook } from '../../hooks/use-outlook';
+import { usePersonalTrigger } from '../../hooks/use-report';
+import { dateText } from '../../i18n/dates';
+import { todayText } from '../../i18n/forecast';
+import { logText } from '../../i18n/logging';
+import { openQuickLog } from '../../store/overlay-store';
+import { TodaysAlerts } from '../alerts/AlertList';
+import { Button } from '../kit/Button';
+import { GlyphButton } from '../kit/GlyphButton';
+import { TabHeader } from '../kit/Headers';
+import { Row } from '../kit/Layout';
+import { Page } from '../kit/Page';
+import { Words } from '../kit/Words';
+import { PersonSwitch } from '../shell/PersonSwitch';
+import { PlaceSwitch } from '../shell/PlaceSwitch';
+import { WithOutlook } from '../shell/WithOutlook';
+import { AdviceCard } from './AdviceCard';
+import { AirNowCard } from './AirNowCard';
+import { OneTapChips } from './OneTapChips';
+
+function AwayFromHome(): ReactElement {
+  const [{ selection }, { home }] = [useAccount(), useFamily()];
+  return (
+    <Row>
+      <Words variant="small" fill>
+        {todayText.awayFromHome(home.name)}
+      </Words>
+      <Button
+        kind="link"
+        label={todayText.backHome}
+        onPress={() => selection.setState({ viewedPlace: null })}
+      />
+    </Row>
+  );
+}
+
+export function Today(): ReactElement {
+  const [{ upkeep }, profile, { place, isHome }, phoneDate] = [
+    useAccount(),
+    useSelectedProfile(),
+    useViewedPlace(),
+    useLocalDate(),
+  ];
+  const [state, trigger, library] = [useOutlook(place), usePersonalTrigger(profile), useAdviceLibrary()];
+  const today = state.outlook?.today;
+  const advice =
+    today &&
+    adviceForDay(library, today, { hasAsthma: profile.hasAsthma, verdict: trigger?.verdict ?? null });
+
+  function refresh(): Promise<unknown> {
+    void upkeep.catchUp();
+    return state.refresh();
+  }
+
+  const header = (
+    <>
+      <TabHeader title={todayText.title}>
+        <PersonSwitch />
+        <GlyphButton
+          icon="settings-outline"
+          label={todayText.settings}
+          edge="end"
+          onPress={() => router.navigate('/settings')}
+        />
+      </TabHeader>
+      <PlaceSwitch date={dateText.short(today?.date ?? phoneDate)} />
+    </>
+  );
+  return (
+    <Page
+      inTabs
+      header={header}
+      footer={<Button icon="add" label={logText.title} onPress={openQuickLog} />}
+      onRefresh={refresh}
+    >
+      {!isHome && <AwayFromHome />}
+      <WithOutlook state={state} placeholder={[350]}>
+        {(outlook) => <AirNowCard outlook={outlook} trigger={trigger} onRetry={refresh} />}
+      </WithOutlook>
+      <OneTapChips key={profile.id} profile={profile} />
+      {advice && <AdviceCard advice={advice} />}
+      <TodaysAlerts />
+    </Page>
+  );
+}

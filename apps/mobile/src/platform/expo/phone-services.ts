@@ -1,0 +1,14 @@
+import type { Device } from '../device';
+import { expoNotifications } from './expo-notifications';
+import { expoSecrets } from './expo-secrets';
+import { expoSharing } from './expo-sharing';
+import { portableServices } from './portable-services';
+
+export function phoneServices(): Omit<Device, 'apiUrl' | 'billing'> {
+  return {
+    ...portableServices,
+    secrets: expoSecrets,
+    sharing: expoSharing,
+    notifications: expoNotifications(),
+  };
+}

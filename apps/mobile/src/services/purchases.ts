@@ -1,0 +1,78 @@
+import { opensReport, type Entitlement, type Receipt } from '@catkin/core/entitlement/entitlement';
+import { Mutex } from 'async-mutex';
+import type { AccountContext } from './account-context';
+import { CallFailure, failureCodeOf } from './backend';
+
+export type PurchaseOutcome =
+  | 'active'
+  | 'cancelled'
+  | 'failed'
+  /** Paid, but the server has not confirmed it yet. */
+  | 'unverified'
+  | 'refused'
+  | 'inUse'
+  | 'nothingActive'
+  | 'unreachable';
+
+/** The backend alone decides the entitlement; the phone carries receipts to it and keeps its last answer. */
+export class Purchases {
+  /** One at a time, so that a slow read cannot overwrite the answer to a purchase. */
+  private readonly turn = new Mutex();
+
+  constructor(private readonly context: AccountContext) {}
+
+  buy(): Promise<PurchaseOutcome> {
+    const { device, memory, user } = this.context;
+    return this.turn.runExclusive(async () => {
+      // Noted first: the app can be killed while the store's sheet is up.
+      await memory.set('openPurchase', 'begun');
+      const purchase = await device.billing?.purchase(user.id).catch(() => undefined);
+      if (purchase?.outcome === 'purchased') return this.verify(purchase.receipt);
+      if (purchase) await memory.set('openPurchase', null);
+      return purchase?.outcome ?? 'unreachable';
+    });
+  }
+
+  restore(): Promise<PurchaseOutcome> {
+    return this.turn
+      .runExclusive(async () => {
+        const receipt = await this.context.device.billing?.restore();
+        return receipt ? this.verify(receipt) : this.adopt(await this.context.call('GET /entitlement'));
+      })
+      .catch(() => 'unreachable' as const);
+  }
+
+  /** Finishes a purchase that was cut off, and learns of renewals and refunds. */
+  refresh(): Promise<void> {
+    const { call, device, memory } = this.context;
+    return this.turn.runExclusive(async () => {
+      const open = memory.get('openPurchase');
+      const receipt = open === 'begun' ? await device.billing?.currentReceipt() : open;
+      if (receipt && (await this.verify(receipt)) === 'unverified')
+        throw new CallFailure('store_unavailable');
+      await memory.set('openPurchase', null);
+      await this.adopt(await call('GET /entitlement'));
+    });
+  }
+
+  /** The receipt is kept until the server has given a final answer. */
+  private async verify(receipt: Receipt): Promise<PurchaseOutcome> {
+    const { call, memory } = this.context;
+    await memory.set('openPurchase', receipt);
+    let outcome: PurchaseOutcome;
+    try {
+      outcome = await this.adopt(await call('POST /entitlement/verify', { data: receipt }));
+    } catch (error) {
+      const code = failureCodeOf(error);
+      if (code !== 'receipt_refused' && code !== 'receipt_in_use') return 'unverified';
+      outcome = code === 'receipt_refused' ? 'refused' : 'inUse';
+    }
+    await memory.set('openPurchase', null);
+    return outcome;
+  }
+
+  private async adopt(entitlement: Entitlement): Promise<PurchaseOutcome> {
+    await this.context.memory.set('entitlement', entitlement);
+    return opensReport(entitlement, this.context.device.clock.now()) ? 'active' : 'nothingActive';
+  }
+}
