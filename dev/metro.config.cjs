@@ -1,0 +1,1 @@
+module.exports = require('@catkin/mobile/metro.shared')(__dirname);
