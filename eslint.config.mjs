@@ -20,5 +20,6 @@ export default defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: TESTS, rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
 );

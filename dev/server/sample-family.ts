@@ -45,7 +45,7 @@ const PEOPLE: SamplePerson[] = [
   },
 ];
 
-const LOG_TIMES = ['07:40', '08:15', '12:30', '16:05', '17:20', '18:45', '20:10'];
+const LOG_TIMES = ['11:40', '12:30', '13:15', '14:50', '15:20', '16:05', '17:20'];
 const FORGETFULNESS = 0.1;
 
 /** Spreads a total severity over a person's symptoms, the first getting the most. */

@@ -67,7 +67,8 @@ function climateAt(cell: Coordinates): Record<FeedPart, (at: number) => Values> 
       };
     },
     air(at) {
-      const [haze, sun] = [spell('haze', at, 2.2), warmth(at)];
+      const haze = spell('haze', at, 2.2);
+      const sun = warmth(at);
       const peakOf = (species: Pollen): number =>
         species === 'olive' && cell.lat < 44 ? SOUTHERN_OLIVE_GRAINS : PEAK_GRAINS[species];
       const pollen = POLLENS.map((species) => [

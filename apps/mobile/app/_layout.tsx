@@ -20,7 +20,8 @@ function Crashed({ retry }: ErrorBoundaryProps): ReactElement {
 export { Crashed as ErrorBoundary };
 
 export default function CatkinLayout(): ReactElement {
-  const [session, { phase }] = [useSession(), useSessionPhase()];
+  const session = useSession();
+  const { phase } = useSessionPhase();
   const [hasFonts, fontError] = useFonts({
     Inter_400Regular,
     Inter_600SemiBold,

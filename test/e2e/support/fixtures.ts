@@ -24,7 +24,9 @@ export const test = base.extend({
   /** The real API on a database of its own, and the exported app. */
   stack: async ({ startsAt, sampleWorld }, provide, { parallelIndex }) => {
     const ports = portsFrom(FIRST_PORT + 10 * parallelIndex);
-    const [clock, feed, database] = [runningClock(startsAt), new FixedFeed(), await scratchDatabase()];
+    const clock = runningClock(startsAt);
+    const feed = new FixedFeed();
+    const database = await scratchDatabase();
     const options = { databaseUrl: database.url, appPort: ports.app, now: clock.now, runsJobs: false };
     const stack = await startDevStack(sampleWorld ? options : { ...options, provider: feed });
     const stopSite = await serveWebExport(ports.app);

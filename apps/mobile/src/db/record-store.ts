@@ -43,7 +43,8 @@ export class RecordStore {
     return this.store('phone', async (sql) => {
       const changes = await decide(sql);
       const held = new Map((await heldStates(sql, changes)).map((state) => [recordKey(state), state]));
-      const [now, editId] = [this.device.clock.now(), this.device.newId()];
+      const now = this.device.clock.now();
+      const editId = this.device.newId();
       return changes.map((change) => nextState(change, held.get(recordKey(change)), now, editId));
     });
   }

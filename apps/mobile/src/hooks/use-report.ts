@@ -47,12 +47,10 @@ export interface ReportState {
 /** Worked out on the phone from the diary and the cached histories, so any edit shows at once, offline too. */
 export function useReport(profileId: string): ReportState {
   const account = useAccount();
-  const [today, window, isEntitled, isFocused] = [
-    useLocalDate(),
-    useReportWindow(),
-    useIsEntitled(),
-    useIsFocused(),
-  ];
+  const today = useLocalDate();
+  const window = useReportWindow();
+  const isEntitled = useIsEntitled();
+  const isFocused = useIsFocused();
   const from = windowStart(today, Math.max(...REPORT_WINDOWS));
   const diary = useQuery({
     ...localQuery(account, ['diary', 'since', profileId, from], (sql) => readDiary(sql, profileId, { from })),

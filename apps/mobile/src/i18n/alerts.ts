@@ -37,11 +37,11 @@ export const alertText = {
 export const alertSettingsText = {
   title: 'Alerts & Reminders',
   alerts: 'Alerts',
-  alertsFor: (home: string): string => `For ${home}, at 07:00, at most one of each a day.`,
+  alertsFor: (home: string): string => `For ${home}, at 07:00. Each comes at most once a day, with advice.`,
   toggle: (type: string): string => `${type} alerts`,
   typeHint: {
     pollen: 'When any pollen reaches the threshold',
-    pollution: 'When one pollutant does; the alert names it',
+    pollution: 'When a single pollutant does',
     aqi: 'When the air as a whole does',
   } satisfies Record<AlertType, string>,
   threshold: 'Threshold',

@@ -91,7 +91,7 @@ export const forecastText = {
     over: 'The daytime hours are over.',
   } satisfies Record<Exclude<BestHours['kind'], 'hours'>, string>,
   stretch: (from: string, level: string): string => `from ${from}, ${level}`,
-  peak: (level: string, time: string): string => `Peak around ${time}: ${level}`,
+  peak: (level: string, time: string): string => `Peaks at ${level}, around ${time}`,
   allergenUnit: 'peak, per m³',
   tapHint: 'Tap an allergen or pollutant to learn what it is.',
   pollutantUnit: 'peak, US AQI',

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_LIFE_MINUTES } from '@catkin/core/account/account';
+import { SIGN_IN_CODE_LIFE_MINUTES } from '@catkin/core/account/account';
 import type { FailureCode } from '@catkin/core/api/replies';
 
 const FAILURES: Partial<Record<FailureCode | 'offline', string>> = {
@@ -23,7 +23,7 @@ export const welcomeText = {
   },
   checkMail: 'Check your mail',
   sentTo: (email: string): string =>
-    `We wrote to ${email}. Enter the ${SIGN_IN_CODE_DIGITS}-digit code within ${SIGN_IN_CODE_LIFE_MINUTES} minutes.`,
+    `We wrote to ${email}. Enter the code from that mail within ${SIGN_IN_CODE_LIFE_MINUTES} minutes.`,
   code: 'Code',
   submitCode: 'Continue',
   resend: 'Send a new code',

@@ -61,14 +61,19 @@ export interface BestDay {
   allAlike: boolean;
 }
 
+const isWet = ({ weatherCode }: DailyForecast): boolean =>
+  ['rain', 'snow', 'thunder'].includes(skyOf(weatherCode) ?? '');
+
+/** The day with the lightest air, and a dry one if there is a choice. A day of thunder is never recommended. */
 export function bestDayOutside(days: readonly DailyForecast[]): BestDay | null {
-  const ranked = lightestFirst(days, (day) => [day.pollenIndex, day.pollutionIndex]);
-  const [best] = ranked;
+  const dryFirst = [...days].sort((a, b) => Number(isWet(a)) - Number(isWet(b)));
+  const ranked = lightestFirst(dryFirst, (day) => [day.pollenIndex, day.pollutionIndex]);
+  const best = ranked.find(({ item }) => skyOf(item.weatherCode) !== 'thunder');
   if (!best || ranked.length < 2) return null;
   return {
     day: best.item,
     isGood: best.worst < CAUTION_BAND,
-    allAlike: ranked.every((other) => weighsTheSame(other, best)),
+    allAlike: ranked.every((other) => weighsTheSame(other, best) && !isWet(other.item)),
   };
 }
 

@@ -47,7 +47,8 @@ function Preview(): ReactElement {
 }
 
 export function AlertControls(): ReactElement {
-  const [account, { home, alertSettings }] = [useAccount(), useFamily()];
+  const account = useAccount();
+  const { home, alertSettings } = useFamily();
   // One threshold serves all three, though a report can offer to lower one type's.
   const threshold = Math.max(...alertSettings.map((setting) => setting.threshold)) as Threshold;
   return (

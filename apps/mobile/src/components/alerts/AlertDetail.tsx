@@ -19,12 +19,10 @@ import { Words } from '../kit/Words';
 import { AdviceCard } from '../today/AdviceCard';
 
 export function AlertDetail({ id }: { id: string }): ReactElement {
-  const [{ device, selection }, { home }, today, now] = [
-    useAccount(),
-    useFamily(),
-    useLocalDate(),
-    useMinute(),
-  ];
+  const { device, selection } = useAccount();
+  const { home } = useFamily();
+  const today = useLocalDate();
+  const now = useMinute();
   const alert = useRemembered('alerts').find((held) => held.alert.id === id)?.alert;
   if (!alert) {
     return (

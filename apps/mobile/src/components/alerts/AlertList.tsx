@@ -34,7 +34,8 @@ export function TodaysAlerts(): ReactElement | null {
 }
 
 export function RecentAlerts(): ReactElement {
-  const [alerts, today] = [useArrivedAlerts(), useLocalDate()];
+  const alerts = useArrivedAlerts();
+  const today = useLocalDate();
   if (alerts.length === 0) return <Notice icon="notifications-outline" {...alertText.none} />;
   return (
     <>

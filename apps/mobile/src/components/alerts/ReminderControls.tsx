@@ -16,7 +16,9 @@ import { perform } from '../kit/Tappable';
 const DEFAULT_TIME = '20:00';
 
 export function ReminderControls(): ReactElement {
-  const [account, { reminder }, { consent, request }] = [useAccount(), useFamily(), useNotificationConsent()];
+  const account = useAccount();
+  const { reminder } = useFamily();
+  const { consent, request } = useNotificationConsent();
   const { enabled = false, time = DEFAULT_TIME } = reminder ?? {};
   const [typed, setTyped] = useState<string | null>(null);
   const [isUnreadable, setIsUnreadable] = useState(false);

@@ -2,7 +2,7 @@ import type { DailyForecast } from '@catkin/core/forecast/forecast';
 import { levelOfHour, type Absence, type IndexKind } from '@catkin/core/forecast/outlook';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from '../../constants/spacing';
+import { GAP, RADIUS } from '../../constants/spacing';
 import { paletteStyles, usePalette } from '../../hooks/use-palette';
 import { absenceText, airText, indexName } from '../../i18n/air';
 import { forecastText } from '../../i18n/forecast';
@@ -26,7 +26,8 @@ export function HourBars({
   kind: IndexKind;
   absence: Absence;
 }): ReactElement {
-  const [styles, { bands }] = [useStyles(), usePalette()];
+  const styles = useStyles();
+  const { bands } = usePalette();
   const dayBand = kind === 'pollen' ? day.pollenIndex : day.pollutionIndex;
   if (dayBand === null) {
     return (
@@ -81,7 +82,7 @@ export function HourBars({
 }
 
 const useStyles = paletteStyles((palette) => ({
-  bars: { height: CHART_HEIGHT_PT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  bars: { marginTop: GAP.xs, height: CHART_HEIGHT_PT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
   bar: { flex: 1, borderRadius: 3 },
   absent: {
     minHeight: CHART_HEIGHT_PT,

@@ -49,7 +49,8 @@ function itemsOf({ logs, clearDays }: DiarySlice): Item[] {
 }
 
 export function HistoryList({ profile }: { profile: Profile }): ReactElement {
-  const [account, today] = [useAccount(), useLocalDate()];
+  const account = useAccount();
+  const today = useLocalDate();
   const { data, status, refetch, hasNextPage, fetchNextPage } = useDiaryPages(profile.id);
   const items = useMemo(() => data?.pages.flatMap(itemsOf) ?? [], [data]);
   const credit = data?.pages[0]?.logs.find(({ snapshot }) => snapshot?.credit)?.snapshot?.credit;

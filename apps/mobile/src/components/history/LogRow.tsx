@@ -17,7 +17,8 @@ import { Words } from '../kit/Words';
 function AirThen({ snapshot }: { snapshot: EnvSnapshot | null }): ReactElement {
   if (!snapshot || snapshot.pending.includes('air'))
     return <Tag look="absent" text={historyText.airToCome} />;
-  const [pollen, pollution] = [rankPollens(snapshot.pollen)[0]?.band ?? null, aqiBand(snapshot.aqi)];
+  const pollen = rankPollens(snapshot.pollen)[0]?.band ?? null;
+  const pollution = aqiBand(snapshot.aqi);
   if (pollen === null && pollution === null) return <Tag look="absent" text={historyText.noAir} />;
   return (
     <>

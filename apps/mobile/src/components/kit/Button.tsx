@@ -31,7 +31,9 @@ export function Button({
   busy,
   spokenLabel,
 }: ButtonProps): ReactElement {
-  const [styles, palette, ink] = [useStyles(), usePalette(), INKS[kind]];
+  const styles = useStyles();
+  const palette = usePalette();
+  const ink = INKS[kind];
   const isRunning = useRef(false);
   const [isPending, setIsPending] = useState(false);
 

@@ -11,9 +11,11 @@ interface ChipProps {
   leading?: ReactNode;
   /** Given, it makes the chip one of a choice rather than a button. */
   selected?: boolean;
+  /** Shares out the room that is left in its row. */
+  fill?: boolean;
 }
 
-export function Chip({ label, onPress, spokenLabel, leading, selected }: ChipProps): ReactElement {
+export function Chip({ label, onPress, spokenLabel, leading, selected, fill }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
@@ -21,7 +23,7 @@ export function Chip({ label, onPress, spokenLabel, leading, selected }: ChipPro
       aria-checked={selected}
       aria-label={spokenLabel}
       onPress={onPress}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, fill && styles.fill]}
     >
       {leading}
       <Words variant="chip">{label}</Words>
@@ -42,6 +44,7 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.card,
   },
+  fill: { flexGrow: 1 },
   selected: {
     backgroundColor: palette.tint,
     borderColor: palette.accent,

@@ -37,7 +37,8 @@ export function Field({
   style,
   ...input
 }: FieldProps): ReactElement {
-  const [styles, palette] = [useStyles(), usePalette()];
+  const styles = useStyles();
+  const palette = usePalette();
   const used = characterCount(input.value.trim());
   return (
     <Column gap="xs">

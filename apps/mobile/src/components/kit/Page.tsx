@@ -25,7 +25,8 @@ function FrontToast(): ReactElement | null {
 
 /** Every screen's shell. */
 export function Page({ header, footer, inTabs, isList, onRefresh, children }: PageProps): ReactElement {
-  const [{ top, bottom }, { page, accent }] = [useSafeAreaInsets(), usePalette()];
+  const { top, bottom } = useSafeAreaInsets();
+  const { page, accent } = usePalette();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refresh(): void {

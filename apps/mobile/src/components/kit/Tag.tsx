@@ -8,7 +8,8 @@ const INKS = { solid: 'onAccent', tint: 'accent', absent: 'secondary' } satisfie
 
 /** A short label on a coloured ground, or in a dashed outline for what is missing or unsure. */
 export function Tag({ text, look }: { text: string; look: keyof typeof INKS | Band }): ReactElement {
-  const [styles, { bands }] = [useStyles(), usePalette()];
+  const styles = useStyles();
+  const { bands } = usePalette();
   if (typeof look === 'number') {
     const { fill, ink } = bands[look];
     return (

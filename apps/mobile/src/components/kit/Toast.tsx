@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { GAP, RADIUS } from '../../constants/spacing';
 import { paletteStyles } from '../../hooks/use-palette';
 import { commonText } from '../../i18n/common';
@@ -7,23 +7,10 @@ import { announce, useOverlays } from '../../store/overlay-store';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
-const SHOWN_MS = 5000;
-const SHOWN_WITH_UNDO_MS = 8000;
-
 /** The latest confirmation, just above whatever follows it. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const toast = useOverlays((overlays) => overlays.toast);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(
-      () => useOverlays.setState({ toast: null }),
-      toast.undo ? SHOWN_WITH_UNDO_MS : SHOWN_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   if (!toast) return null;
   const { text, undo } = toast;

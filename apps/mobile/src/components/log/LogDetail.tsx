@@ -21,7 +21,8 @@ import { Words } from '../kit/Words';
 import { SnapshotCards } from './SnapshotCards';
 
 export function LogDetail({ log, snapshot }: LogWithAir): ReactElement {
-  const [account, today] = [useAccount(), useLocalDate()];
+  const account = useAccount();
+  const today = useLocalDate();
   const person = useFamily().profiles.find(({ id }) => id === log.profileId);
 
   async function remove(): Promise<void> {

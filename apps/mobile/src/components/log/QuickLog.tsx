@@ -6,7 +6,8 @@ import { QuickLogSheet } from './QuickLogSheet';
 
 /** Mounts the sheet only while it is open. A sheet closed over a typed note reopens as it was, for that person. */
 export function QuickLog(): ReactElement | null {
-  const [isOpen, profile] = [useOverlays(({ isQuickLogOpen }) => isQuickLogOpen), useSelectedProfile()];
+  const isOpen = useOverlays(({ isQuickLogOpen }) => isQuickLogOpen);
+  const profile = useSelectedProfile();
   const [unsaved, setUnsaved] = useState<Partial<Record<string, LogFormValues>>>({});
   if (!isOpen) return null;
 

@@ -27,7 +27,9 @@ interface QuickLogSheetProps {
 }
 
 export function QuickLogSheet({ initial, onClose }: QuickLogSheetProps): ReactElement {
-  const [styles, account, confirm] = [useStyles(), useAccount(), useLogConfirmation()];
+  const styles = useStyles();
+  const account = useAccount();
+  const confirm = useLogConfirmation();
   const place = whereabouts(useFamily().home, useRemembered('position'));
   const form = useLogForm(initial, null);
   const sheet = useRef<ActionSheetRef>(null);

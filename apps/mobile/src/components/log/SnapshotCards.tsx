@@ -75,10 +75,8 @@ function AirCards({ snapshot }: { snapshot: EnvSnapshot }): ReactElement {
 
 /** The whole snapshot, or which part of it is still to come. */
 export function SnapshotCards({ snapshot }: { snapshot: EnvSnapshot | null }): ReactElement {
-  const [awaitsAir, awaitsWeather] = [
-    snapshot?.pending.includes('air'),
-    snapshot?.pending.includes('weather'),
-  ];
+  const awaitsAir = snapshot?.pending.includes('air');
+  const awaitsWeather = snapshot?.pending.includes('weather');
   if (!snapshot || (awaitsAir && awaitsWeather)) return <StillToCome title={logDetailText.snapshot} />;
   return (
     <>

@@ -16,7 +16,9 @@ import { Column, Row } from '../kit/Layout';
 import { Words } from '../kit/Words';
 
 export function WhenFields({ form, placeName }: { form: LogForm; placeName: string }): ReactElement {
-  const [styles, { clock }, today] = [useStyles(), useAccount().device, useLocalDate()];
+  const styles = useStyles();
+  const { clock } = useAccount().device;
+  const today = useLocalDate();
   const {
     original,
     values: { when },

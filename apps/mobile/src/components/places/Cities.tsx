@@ -16,7 +16,8 @@ import { Words } from '../kit/Words';
 import { CityList } from './CityList';
 
 export function Cities(): ReactElement {
-  const [account, { home }] = [useAccount(), useFamily()];
+  const account = useAccount();
+  const { home } = useFamily();
   const isFollowing = useRemembered('position') !== null && home.source === 'gps';
   const [chosen, setChosen] = useState<City | null>(null);
 

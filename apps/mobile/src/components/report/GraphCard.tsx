@@ -1,7 +1,7 @@
 import type { Factor } from '@catkin/core/air/factors';
 import { factorsToGraph, graphOf } from '@catkin/core/report/graph';
 import type { TriggerReport } from '@catkin/core/report/report';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useFamily } from '../../hooks/use-family';
 import { usePalette } from '../../hooks/use-palette';
@@ -43,14 +43,14 @@ function DayTable({ report, factor }: { report: TriggerReport; factor: Factor | 
 }
 
 export function GraphCard({ report }: { report: TriggerReport }): ReactElement {
-  const [{ accent, bands }, { units }] = [usePalette(), useFamily()];
+  const { accent, bands } = usePalette();
+  const { units } = useFamily();
   const [chosen, setChosen] = useState<Factor | null>(null);
   const [width, setWidth] = useState(0);
   const [hasTable, setHasTable] = useState(false);
   const factors = factorsToGraph(report);
   const factor = factors.find((each) => each === chosen) ?? factors[0] ?? null;
-  // The words of the report come first, and the chart follows.
-  const graph = useDeferredValue(useMemo(() => graphOf(report, factor), [report, factor]));
+  const graph = graphOf(report, factor);
   const summary = reportText.graphSummary(report.days);
   const backdrop =
     factor && graph.factorPeak !== null

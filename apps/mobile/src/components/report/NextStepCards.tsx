@@ -45,7 +45,8 @@ export function ThresholdOfferCard({
   verdict,
   name,
 }: VerdictProps & { name: string }): ReactElement | null {
-  const [account, { alertSettings }] = [useAccount(), useFamily()];
+  const account = useAccount();
+  const { alertSettings } = useFamily();
   const offer = thresholdOfferFor(
     verdict,
     report.days.flatMap(({ air }) => air ?? []),

@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useAccount, useRemembered } from '../../hooks/use-account';
 import { useFamily, useSelectedProfile } from '../../hooks/use-family';
 import { useIsEntitled, useReport, useReportWindow } from '../../hooks/use-report';
-import { commonText } from '../../i18n/common';
 import { historyText } from '../../i18n/logging';
 import { purchaseText } from '../../i18n/purchases';
 import { reportText } from '../../i18n/report';
@@ -23,13 +22,13 @@ import { LockedReport } from './LockedReport';
 import { OpenReport } from './OpenReport';
 
 export function Report(): ReactElement {
-  const [account, { profiles, units }, profile] = [useAccount(), useFamily(), useSelectedProfile()];
-  const [entitlement, isEntitled, window, state] = [
-    useRemembered('entitlement'),
-    useIsEntitled(),
-    useReportWindow(),
-    useReport(profile.id),
-  ];
+  const account = useAccount();
+  const { profiles, units } = useFamily();
+  const profile = useSelectedProfile();
+  const entitlement = useRemembered('entitlement');
+  const isEntitled = useIsEntitled();
+  const window = useReportWindow();
+  const state = useReport(profile.id);
   const { report } = state;
   const standing = purchaseText.standing(entitlement, account.device.clock);
   const needsNotice = isEntitled ? entitlement?.status === 'grace' : Boolean(entitlement?.expiresAt);

@@ -1,5 +1,5 @@
 import type { SymptomGraph } from '@catkin/core/report/graph';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
 import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
@@ -13,13 +13,7 @@ export const CHART_HEIGHT_PT = 140;
 const PADDING_PT = { top: 8, right: 4, bottom: 24, left: 28 };
 const DAY_ANCHORS = ['start', 'middle', 'end'] as const;
 
-export const SymptomChart = memo(function SymptomChart({
-  graph,
-  width,
-}: {
-  graph: SymptomGraph;
-  width: number;
-}): ReactElement {
+export function SymptomChart({ graph, width }: { graph: SymptomGraph; width: number }): ReactElement {
   const { accent, bands, hairline, secondary } = usePalette();
   const { points, severityTicks, dayTicks } = graph;
   const domain = {
@@ -72,4 +66,4 @@ export const SymptomChart = memo(function SymptomChart({
       />
     </Svg>
   );
-});
+}

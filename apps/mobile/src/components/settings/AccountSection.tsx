@@ -10,7 +10,8 @@ import { WaitingWork } from './WaitingWork';
 type Asking = { about: 'signOut'; logs: number } | { about: 'erase'; problem?: string };
 
 export function AccountSection(): ReactElement {
-  const [session, account] = [useSession(), useAccount()];
+  const session = useSession();
+  const account = useAccount();
   const [asking, setAsking] = useState<Asking | null>(null);
   const { signOutUnsent, eraseAsk } = settingsText;
 

@@ -11,7 +11,8 @@ import { ActionRow, RowGroup } from '../kit/Rows';
 
 /** An export holds one person's logs, so a family is asked whose. */
 export function ExportRow(): ReactElement {
-  const [account, { profiles, units }] = [useAccount(), useFamily()];
+  const account = useAccount();
+  const { profiles, units } = useFamily();
   const [isAsking, setIsAsking] = useState(false);
 
   async function share(profile: Profile): Promise<void> {

@@ -18,7 +18,8 @@ import { Page } from '../kit/Page';
 import { Words } from '../kit/Words';
 
 export function FeedbackForm(): ReactElement {
-  const [account, isOnline] = [useAccount(), useIsOnline()];
+  const account = useAccount();
+  const isOnline = useIsOnline();
   const [id] = useState(() => account.device.newId());
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(feedbackFormSchema),

@@ -18,7 +18,9 @@ import { PersonFields } from './PersonFields';
 
 /** Adds a person, or changes the one given. */
 export function PersonEditor({ profile }: { profile?: Profile }): ReactElement {
-  const [account, { profiles }, form] = [useAccount(), useFamily(), usePersonForm(profile)];
+  const account = useAccount();
+  const { profiles } = useFamily();
+  const form = usePersonForm(profile);
   const guard = useLeaveGuard(form.isDirty);
   const [isAsking, setIsAsking] = useState(false);
 

@@ -17,7 +17,8 @@ import { AccountSection } from './AccountSection';
 import { ExportRow } from './ExportRow';
 
 export function SettingsList(): ReactElement {
-  const [account, { profiles, units, home }] = [useAccount(), useFamily()];
+  const account = useAccount();
+  const { profiles, units, home } = useFamily();
   const standing = purchaseText.standing(useRemembered('entitlement'), account.device.clock);
   const restore = async (): Promise<void> =>
     announce(purchaseText.outcomes[await account.purchases.restore()]);

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { PALETTES } from '../../constants/colors';
 import { MAX_COLUMN_PT } from '../../constants/spacing';
 import { SchemeContext, useSystemScheme } from '../../hooks/use-palette';
+import { useToastLife } from '../../hooks/use-toast-life';
 
 /** The colour scheme, and the column that the app fills. */
 export function Frame({ children }: { children: ReactNode }): ReactElement {
+  useToastLife();
   const scheme = useSystemScheme();
   const { page, card, text, hairline, accent } = PALETTES[scheme];
   const theme = useMemo(

@@ -42,7 +42,9 @@ export function PersonChips({
 
 /** The selected person, as a pill that opens the family. */
 export function PersonSwitch(): ReactElement {
-  const [{ selection }, { profiles }, selected] = [useAccount(), useFamily(), useSelectedProfile()];
+  const { selection } = useAccount();
+  const { profiles } = useFamily();
+  const selected = useSelectedProfile();
   const [isOpen, setIsOpen] = useState(false);
 
   function choose({ id }: Profile): void {

@@ -15,7 +15,9 @@ import { Words } from '../kit/Words';
 
 /** Under a tab's title: whose air is shown. Choosing another place here only looks at it. */
 export function PlaceSwitch({ date }: { date?: string }): ReactElement {
-  const [{ selection }, { home, locations }, { place }] = [useAccount(), useFamily(), useViewedPlace()];
+  const { selection } = useAccount();
+  const { home, locations } = useFamily();
+  const { place } = useViewedPlace();
   const [isOpen, setIsOpen] = useState(false);
   const label = date ? `${place.name} · ${date}` : place.name;
   const choices = [home, ...locations.filter(({ id, saved }) => saved && id !== home.id)];

@@ -10,7 +10,8 @@ import { Words } from '../kit/Words';
 
 /** This hour's pollen or pollution index. */
 export function IndexTile({ kind, outlook }: { kind: IndexKind; outlook: Outlook }): ReactElement {
-  const [styles, { bands, card }] = [useStyles(), usePalette()];
+  const styles = useStyles();
+  const { bands, card } = usePalette();
   const { band } = levelOfHour(outlook.thisHour, kind);
   const title = todayText.now(kind);
 

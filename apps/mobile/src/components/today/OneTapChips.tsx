@@ -16,7 +16,9 @@ import { Glyph } from '../kit/Glyph';
 import { Column, Row } from '../kit/Layout';
 
 export function OneTapChips({ profile }: { profile: Profile }): ReactElement {
-  const [account, confirm, usual] = [useAccount(), useLogConfirmation(), useUsualSymptoms(profile)];
+  const account = useAccount();
+  const confirm = useLogConfirmation();
+  const usual = useUsualSymptoms(profile);
   const [undos] = useState(() => new Map<SymptomType, Undo>());
   const { id, name } = profile;
 
@@ -43,6 +45,7 @@ export function OneTapChips({ profile }: { profile: Profile }): ReactElement {
       <Row wrap style={{ minHeight: MIN_TAP_PT }}>
         {usual?.map((type) => (
           <Chip
+            fill
             key={type}
             label={symptomName[type]}
             spokenLabel={oneTapText.action(type, name)}
@@ -51,6 +54,7 @@ export function OneTapChips({ profile }: { profile: Profile }): ReactElement {
         ))}
         {usual && (
           <Chip
+            fill
             label={oneTapText.feelingFine}
             spokenLabel={oneTapText.fineAction(name)}
             leading={<Glyph name="happy-outline" size={18} ink="accent" />}

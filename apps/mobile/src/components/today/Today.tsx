@@ -26,7 +26,8 @@ import { AirNowCard } from './AirNowCard';
 import { OneTapChips } from './OneTapChips';
 
 function AwayFromHome(): ReactElement {
-  const [{ selection }, { home }] = [useAccount(), useFamily()];
+  const { selection } = useAccount();
+  const { home } = useFamily();
   return (
     <Row>
       <Words variant="small" fill>
@@ -42,13 +43,13 @@ function AwayFromHome(): ReactElement {
 }
 
 export function Today(): ReactElement {
-  const [{ upkeep }, profile, { place, isHome }, phoneDate] = [
-    useAccount(),
-    useSelectedProfile(),
-    useViewedPlace(),
-    useLocalDate(),
-  ];
-  const [state, trigger, library] = [useOutlook(place), usePersonalTrigger(profile), useAdviceLibrary()];
+  const { upkeep } = useAccount();
+  const profile = useSelectedProfile();
+  const { place, isHome } = useViewedPlace();
+  const phoneDate = useLocalDate();
+  const state = useOutlook(place);
+  const trigger = usePersonalTrigger(profile);
+  const library = useAdviceLibrary();
   const today = state.outlook?.today;
   const advice =
     today &&
@@ -85,8 +86,8 @@ export function Today(): ReactElement {
         {(outlook) => <AirNowCard outlook={outlook} trigger={trigger} onRetry={refresh} />}
       </WithOutlook>
       <OneTapChips key={profile.id} profile={profile} />
-      {advice && <AdviceCard advice={advice} />}
       <TodaysAlerts />
+      {advice && <AdviceCard advice={advice} />}
     </Page>
   );
 }

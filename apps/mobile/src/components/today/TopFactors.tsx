@@ -71,7 +71,8 @@ export function TopFactors({
   day: DailyForecast;
   trigger: PersonalTrigger | null;
 }): ReactElement {
-  const [allergens, pollutants] = [rankAllergens(day.allergenLevels), rankPollutants(day.subIndexes)];
+  const allergens = rankAllergens(day.allergenLevels);
+  const pollutants = rankPollutants(day.subIndexes);
   const pollutantsMatter =
     day.pollenIndex === null ||
     (day.pollutionIndex ?? 0) >= CAUTION_BAND ||

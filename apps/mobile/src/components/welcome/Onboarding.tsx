@@ -81,7 +81,8 @@ function PersonStep(): ReactElement {
 }
 
 function NotificationStep(): ReactElement {
-  const [{ memory }, { request }] = [useAccount(), useNotificationConsent()];
+  const { memory } = useAccount();
+  const { request } = useNotificationConsent();
   const text = onboardingText.notifications;
   const finish = (): Promise<void> => memory.set('notificationsOffered', true);
   return (

@@ -3,7 +3,8 @@ import { PALETTES } from '../../constants/colors';
 import { dateText } from '../../i18n/dates';
 import { markup, type Markup } from './markup';
 
-const [WIDTH, HEIGHT] = [680, 150];
+const WIDTH = 680;
+const HEIGHT = 150;
 const PLOT = { left: 26, right: WIDTH - 6, top: 8, bottom: HEIGHT - 22 };
 const DAY_ANCHORS = ['start', 'middle', 'end'];
 
