@@ -53,6 +53,7 @@ CREATE TABLE "entitlements" (
 	"paid_until" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	"last_verified_at" timestamp with time zone NOT NULL,
+	"check_at" timestamp with time zone,
 	CONSTRAINT "entitlements_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
 );
 --> statement-breakpoint
@@ -116,5 +117,6 @@ ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alert_watches_cell" ON "alert_watches" USING btree ("lat","lon");--> statement-breakpoint
 CREATE INDEX "entitlements_user" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "entitlements_due" ON "entitlements" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "records_since" ON "records" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");

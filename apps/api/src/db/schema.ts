@@ -90,7 +90,7 @@ export const entitlements = pgTable(
     store: text().notNull(),
     subscriptionId: text().notNull(),
     userId: owner(),
-    /** What the store is asked with; null for a grant. */
+    /** What the store is asked with; null for a grant, and once another subscription has replaced this one. */
     token: text(),
     status: text().$type<Access['status']>().notNull(),
     /** Whether the store, when last heard, still meant to take the next payment. */
@@ -98,10 +98,13 @@ export const entitlements = pgTable(
     paidUntil: instant(),
     expiresAt: instant(),
     lastVerifiedAt: instant(),
+    /** When to ask the store again; null for never. */
+    checkAt: timestamp({ withTimezone: true }),
   },
   (table) => [
     primaryKey({ columns: [table.store, table.subscriptionId] }),
     index('entitlements_user').on(table.userId),
+    index('entitlements_due').on(table.checkAt),
   ],
 );
 
