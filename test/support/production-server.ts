@@ -3,7 +3,7 @@ import { openLog } from '@catkin/api/logging';
 import { startFeedServer } from '../doubles/feed-server';
 import { startMailServer } from '../doubles/mail-server';
 import { runScript } from './npm-script';
-import { scratchDatabase } from './test-api';
+import { clientsOf, scratchDatabase } from './test-api';
 
 function portOnceListening({ npm, output, ended }) {
   return new Promise((resolve, reject) => {
@@ -41,8 +41,11 @@ export async function startProductionServer({ env = {} } = {}) {
   }
 
   const port = await portOnceListening(script).catch((error) => stop().then(() => Promise.reject(error)));
+  const url = `http://127.0.0.1:${port}`;
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
+    databaseUrl: database.url,
+    ...clientsOf(url, mail.inbox),
     codeFor: (email) => mail.inbox.codeFor(email),
     sql: async (text, values) => (await pool.query(text, values)).rows,
     stop,

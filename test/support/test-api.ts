@@ -21,6 +21,23 @@ export async function scratchDatabase() {
   return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
 }
 
+export function clientsOf(url, inbox) {
+  return {
+    /** Calls without a token. */
+    http: supertest(url),
+    /** Signs up by mailed code, from a client of its own. The result's `http` carries the token. */
+    async signUp(email = `${randomUUID()}@example.com`) {
+      const client = supertest.agent(url).set('X-Forwarded-For', randomUUID());
+      await client.post('/auth/signup').send({ email }).expect(202);
+      const { body } = await client
+        .post('/auth/login')
+        .send({ email, code: inbox.codeFor(email) })
+        .expect(200);
+      return { ...body, email, http: client.auth(body.token, { type: 'bearer' }) };
+    },
+  };
+}
+
 /**
  * The real server on loopback, with an inbox, fixed feed records and a clock that the test holds. It has a database
  * of its own unless `databaseUrl` is given. Any other option goes to the server.
@@ -55,18 +72,7 @@ export async function startTestApi({ clock = testClock(), feed = new FixedFeed()
     inbox,
     logLines,
     sql,
-    /** Calls without a token. */
-    http: supertest(url),
-    /** Signs up by mailed code, from a client of its own. The result's `http` carries the token. */
-    async signUp(email = `${randomUUID()}@example.com`) {
-      const client = supertest.agent(url).set('X-Forwarded-For', randomUUID());
-      await client.post('/auth/signup').send({ email }).expect(202);
-      const { body } = await client
-        .post('/auth/login')
-        .send({ email, code: inbox.codeFor(email) })
-        .expect(200);
-      return { ...body, email, http: client.auth(body.token, { type: 'bearer' }) };
-    },
+    ...clientsOf(url, inbox),
     /** Drops what the server remembers of the feed. */
     async forgetFeed() {
       await sql('delete from feed_days');

@@ -8,13 +8,14 @@ import { datesEnding, daysApart, localDateAt, shiftDate } from '@catkin/core/tim
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { DateSpan } from '../adapters/environment-provider';
 import { feedDays } from '../db/schema';
+import { Failure } from '../failure';
 import type { ServerContext } from './context';
 import type { Throttle } from './rate-limits';
 
 export const FEED_REFRESH_MS = HOUR_MS;
 /** From a day's start until the feed has stopped revising it. */
 const SETTLES_AFTER_MS = DAY_MS + 12 * HOUR_MS;
-/** How long an asker waits for a slow feed when there is something cached to show instead. */
+/** How long a person waits for a slow feed when there is something cached to show instead. A job waits it out. */
 const PATIENCE_MS = 3000;
 
 interface CachedDay {
@@ -26,6 +27,7 @@ interface CachedDay {
 
 /** By UTC date. A day with nothing usable is missing. */
 export type CachedDays = ReadonlyMap<string, CachedDay>;
+export type CachedParts = Record<FeedPart, CachedDays>;
 
 export interface FeedRequest {
   cell: Coordinates;
@@ -74,6 +76,17 @@ function usableDays(stored: readonly StoredDay[], expected: readonly number[], n
   return days;
 }
 
+const hasAnyHour = (days: readonly StoredDay[]): boolean => days.some(({ hours }) => hours.length > 0);
+
+/** With the days that are due go the empty ones, in case the feed is mended, and those that show whether it is. */
+function spanToFetch(span: DateSpan, held: CachedDays, expected: readonly number[]): DateSpan | null {
+  const due = datesIn(span).filter((date) => held.get(date)?.stale ?? true);
+  if (due.length === 0) return null;
+  const empty = [...held].flatMap(([date, { hours }]) => (hours.length === 0 ? date : []));
+  const dates = [...due, ...empty, ...expected.map(utcDate)].sort();
+  return { first: dates[0] ?? span.first, last: dates.at(-1) ?? span.last };
+}
+
 /** The feed, behind a PostgreSQL cache by grid cell and UTC day. A feed that is down leaves what is cached. */
 export class FeedCache {
   private readonly underWay = new Map<string, Promise<unknown>>();
@@ -83,11 +96,24 @@ export class FeedCache {
     private readonly throttle: Throttle,
   ) {}
 
-  async read(request: FeedRequest): Promise<Record<FeedPart, CachedDays>> {
-    const readOnce = (part: FeedPart): Promise<CachedDays> =>
-      this.shared(['read', part, request.cell, request.span], () => this.readPart(part, request));
-    const [air, weather] = await Promise.all([readOnce('air'), readOnce('weather')]);
+  async read(request: FeedRequest): Promise<CachedParts> {
+    const [air, weather] = await Promise.all([
+      this.readOnce('air', request),
+      this.readOnce('weather', request),
+    ]);
     return { air, weather };
+  }
+
+  private readOnce(part: FeedPart, request: FeedRequest): Promise<CachedDays> {
+    let isOwn = false;
+    return this.shared(['read', part, request.cell, request.span, Boolean(request.userId)], () => {
+      isOwn = true;
+      return this.readPart(part, request);
+    }).catch((error: unknown) => {
+      if (isOwn || !(error instanceof Failure)) throw error;
+      // It was another asker's allowance that ran out.
+      return this.readOnce(part, request);
+    });
   }
 
   /** Simultaneous askers of the same thing share one answer. */
@@ -113,19 +139,22 @@ export class FeedCache {
         ),
       );
     const held = usableDays(stored, expected, now());
-    const due = datesIn(span).filter((date) => held.get(date)?.stale ?? true);
-    const [first, last] = [due[0], due.at(-1)];
-    if (!first || !last) return held;
+    const due = spanToFetch(span, held, expected);
+    if (!due) return held;
 
     if (userId) await this.throttle.spend('feedLookupsPerUser', userId);
-    const fetching = this.shared(['fetch', part, cell, first, last], () =>
-      this.fetch(part, cell, { first, last }),
-    );
-    const canFallBack = expected.length > 0 && expected.every((at) => hourIn(held, at));
+    const fetching = this.shared(['fetch', part, cell, due], () => this.fetch(part, cell, due));
+    const canFallBack =
+      userId &&
+      expected.every((at) => hourIn(held, at)) &&
+      datesIn(span).every((date) => held.has(date) || date > utcDate(now()));
     const fetched = await (canFallBack
       ? Promise.race([fetching, pause(PATIENCE_MS, [], { ref: false })])
       : fetching);
-    const news = fetched.filter(({ date, hours }) => hours.length > 0 || !held.get(date)?.hours.length);
+    const isDown = expected.length > 0 && !hasAnyHour(fetched);
+    const news = isDown
+      ? []
+      : fetched.filter(({ date, hours }) => hours.length > 0 || !held.get(date)?.hours.length);
     return usableDays([...stored, ...news], [], now());
   }
 
@@ -135,13 +164,14 @@ export class FeedCache {
       const hoursOn = new Map<string, FeedHour[]>(datesIn(span).map((date) => [date, []]));
       for (const hour of await provider.hours(part, cell, span)) hoursOn.get(utcDate(hour.at))?.push(hour);
       const days = [...hoursOn].map(([date, hours]) => ({ date, hours, fetchedAt: new Date(now()) }));
+      // A feed that has lost its data answers with nulls, which must not outlast the fault or erase what it said before.
+      if (!hasAnyHour(days)) return days;
       await db
         .insert(feedDays)
         .values(days.map((day) => ({ ...day, cell: cellId(cell), part })))
         .onConflictDoUpdate({
           target: [feedDays.cell, feedDays.part, feedDays.date],
           set: { hours: sql`excluded.hours`, fetchedAt: sql`excluded.fetched_at` },
-          // A feed that has lost its data answers with nulls, which must not erase what it said before.
           setWhere: sql`json_array_length(excluded.hours) > 0 or json_array_length(${feedDays.hours}) = 0`,
         });
       return days;

@@ -1,5 +1,5 @@
 import { AIR_FACTORS } from '@catkin/core/air/factors';
-import { FEED_PARTS, type FeedPart } from '@catkin/core/air/readings';
+import { FEED_PARTS } from '@catkin/core/air/readings';
 import { summariseDay } from '@catkin/core/feed/forecast-day';
 import { cutLocalDay } from '@catkin/core/feed/local-days';
 import { FORECAST_DAY_COUNT, type Forecast } from '@catkin/core/forecast/forecast';
@@ -7,8 +7,23 @@ import { cellId, type Coordinates } from '@catkin/core/place/grid';
 import { hourStart, isoAt } from '@catkin/core/time/instants';
 import { localDateAt, shiftDate } from '@catkin/core/time/local-time';
 import type { ServerContext } from './context';
-import { FEED_REFRESH_MS, hourIn, joinParts, liveSpan, utcDate, type FeedCache } from './feed-cache';
+import {
+  hourIn,
+  joinParts,
+  liveSpan,
+  utcDate,
+  type CachedDays,
+  type CachedParts,
+  type FeedCache,
+} from './feed-cache';
 import { zoneAt } from './zones';
+
+/** A part is as old as the oldest of its coming days. Null when it lacks this very hour. */
+function fetchedAtOf(days: CachedDays, now: number): string | null {
+  if (!hourIn(days, hourStart(now))) return null;
+  const today = utcDate(now);
+  return isoAt(Math.min(...[...days].flatMap(([date, { fetchedAt }]) => (date >= today ? fetchedAt : []))));
+}
 
 export class Forecasts {
   constructor(
@@ -19,13 +34,23 @@ export class Forecasts {
   /** Null when both parts of the feed are down, with nothing cached. */
   async at(cell: Coordinates, userId?: string): Promise<Forecast | null> {
     const now = this.context.now();
-    const thisHour = hourStart(now);
-    const parts = await this.feed.read({ cell, span: liveSpan(now), expected: [thisHour], userId });
-    const fetchedAtOf = (part: FeedPart): string | null => {
-      const today = parts[part].get(utcDate(now));
-      return today && hourIn(parts[part], thisHour) ? isoAt(today.fetchedAt) : null;
-    };
-    const partsFetchedAt = { air: fetchedAtOf('air'), weather: fetchedAtOf('weather') };
+    return this.assemble(cell, await this.read(cell, now, userId), now);
+  }
+
+  /** A forecast fit to decide on: null unless the air feed is up, or was within the hour. */
+  async withCurrentAir(cell: Coordinates, userId?: string): Promise<Forecast | null> {
+    const now = this.context.now();
+    const parts = await this.read(cell, now, userId);
+    const isCurrent = hourIn(parts.air, hourStart(now)) && !parts.air.get(utcDate(now))?.stale;
+    return isCurrent ? this.assemble(cell, parts, now) : null;
+  }
+
+  private read(cell: Coordinates, now: number, userId?: string): Promise<CachedParts> {
+    return this.feed.read({ cell, span: liveSpan(now), expected: [hourStart(now)], userId });
+  }
+
+  private assemble(cell: Coordinates, parts: CachedParts, now: number): Forecast | null {
+    const partsFetchedAt = { air: fetchedAtOf(parts.air, now), weather: fetchedAtOf(parts.weather, now) };
     const working = FEED_PARTS.filter((part) => partsFetchedAt[part] !== null);
     const [fetchedAt] = working.map((part) => partsFetchedAt[part]).sort();
     if (!fetchedAt) return null;
@@ -46,12 +71,5 @@ export class Forecasts {
       partsFetchedAt,
       credit: this.context.provider.credit,
     };
-  }
-
-  /** A forecast fit to decide on: null unless the air feed is up, or was within the hour. */
-  async withCurrentAir(cell: Coordinates, userId?: string): Promise<Forecast | null> {
-    const forecast = await this.at(cell, userId);
-    const fetchedAt = forecast?.partsFetchedAt.air;
-    return fetchedAt && this.context.now() - Date.parse(fetchedAt) <= FEED_REFRESH_MS ? forecast : null;
   }
 }

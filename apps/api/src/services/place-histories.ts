@@ -2,7 +2,7 @@ import { cutLocalDay } from '@catkin/core/feed/local-days';
 import { summarisePast } from '@catkin/core/feed/past-days';
 import type { Coordinates } from '@catkin/core/place/grid';
 import { HISTORY_DAY_COUNT, type PlaceHistory } from '@catkin/core/report/history';
-import { isoAt } from '@catkin/core/time/instants';
+import { hourStart, isoAt } from '@catkin/core/time/instants';
 import { datesEnding, localDateAt, shiftDate } from '@catkin/core/time/local-time';
 import { Failure } from '../failure';
 import type { ServerContext } from './context';
@@ -22,7 +22,7 @@ export class PlaceHistories {
     const today = localDateAt(now, offsetAt(now));
     // A local day can reach into the UTC day on either side.
     const span = { first: shiftDate(today, -HISTORY_DAY_COUNT), last: shiftDate(today, 1) };
-    const { air, weather } = await this.feed.read({ cell, span, expected: [], userId });
+    const { air, weather } = await this.feed.read({ cell, span, expected: [hourStart(now)], userId });
     const isWhole = (days: CachedDays): boolean =>
       datesIn(span).every((date) => days.has(date)) &&
       [...days.values()].some(({ hours }) => hours.length > 0);

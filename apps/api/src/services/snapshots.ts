@@ -1,4 +1,4 @@
-import { FEED_PARTS, type FeedPart } from '@catkin/core/air/readings';
+import { FEED_PARTS } from '@catkin/core/air/readings';
 import type { EnvironmentReply } from '@catkin/core/api/replies';
 import { blankSnapshot } from '@catkin/core/diary/snapshot';
 import { readingsOfHour } from '@catkin/core/feed/feed-hour';
@@ -7,7 +7,7 @@ import { DAY_MS, hourStart, isoAt } from '@catkin/core/time/instants';
 import pLimit from 'p-limit';
 import { Failure } from '../failure';
 import type { ServerContext } from './context';
-import { hourIn, liveSpan, utcDate, type CachedDays, type FeedCache } from './feed-cache';
+import { hourIn, liveSpan, utcDate, type CachedParts, type FeedCache } from './feed-cache';
 
 /** An empty hour this recent is a fault that may yet be mended; an older one is a gap in the record. */
 const RECENT_MS = 7 * DAY_MS;
@@ -21,8 +21,7 @@ interface Point extends Coordinates {
   at?: string;
 }
 
-type Parts = Record<FeedPart, CachedDays>;
-const NOTHING: Parts = { air: new Map(), weather: new Map() };
+const NOTHING: CachedParts = { air: new Map(), weather: new Map() };
 
 export class Snapshots {
   constructor(
@@ -50,7 +49,7 @@ export class Snapshots {
       return { cell, hour, group: hour > now || hour < FIRST_HOUR ? null : `${cellId(cell)} ${period}` };
     });
     const cells = new Map(wanted.map(({ group, cell }) => [group, cell]));
-    const partsOf = new Map<string | null, Parts>();
+    const partsOf = new Map<string | null, CachedParts>();
     const budget = AbortSignal.timeout(BATCH_BUDGET_MS);
     await pLimit(SPANS_AT_ONCE).map(cells, async ([group, cell]) => {
       if (group === null || budget.aborted) return;
@@ -74,7 +73,7 @@ export class Snapshots {
     return this.context.now() - hour < RECENT_MS;
   }
 
-  private read(cell: Coordinates, hours: readonly number[], userId: string): Promise<Parts> {
+  private read(cell: Coordinates, hours: readonly number[], userId: string): Promise<CachedParts> {
     const live = liveSpan(this.context.now());
     const span = { first: utcDate(Math.min(...hours)), last: utcDate(Math.max(...hours)) };
     const expected = hours.filter((hour) => this.isRecent(hour));
@@ -84,7 +83,7 @@ export class Snapshots {
   private replyFor(
     cell: Coordinates,
     hour: number,
-    parts: Parts,
+    parts: CachedParts,
     { acceptStale }: { acceptStale: boolean },
   ): EnvironmentReply {
     const answers = FEED_PARTS.flatMap((part) => {
@@ -94,6 +93,7 @@ export class Snapshots {
       return counts ? [{ part, values, fetchedAt: day.fetchedAt }] : [];
     });
     const blank = blankSnapshot(`${cellId(cell)}@${isoAt(hour)}`, cell, isoAt(hour));
+    if (hour < FIRST_HOUR) return { ...blank, pending: [], fetchedAt: null };
     if (answers.length === 0) return { ...blank, fetchedAt: null };
     return {
       ...blank,
