@@ -6,9 +6,8 @@ import { momentOfWallClock } from '@catkin/core/time/local-time';
 import { asc, eq, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { ADVICE_LIBRARY } from '../advice/library';
-import { alerts, alertWatches } from '../db/schema';
+import { accounts, alerts, alertWatches } from '../db/schema';
 import { Failure } from '../failure';
-import { withdrawUnwatched } from './alert-watches';
 import type { ServerContext } from './context';
 import type { Forecasts } from './forecasts';
 import { zoneAt } from './zones';
@@ -27,8 +26,6 @@ export class AlertRaising {
   }
 
   async raiseFor(userId: string): Promise<void> {
-    // A run for everyone may have raised one from the settings that this user has just replaced.
-    await withdrawUnwatched(this.context.db, userId, this.context.now());
     await this.raise(userId);
   }
 
@@ -90,8 +87,12 @@ export class AlertRaising {
 
     const { db, now } = this.context;
     await db.transaction(async (tx) => {
-      // Two servers deciding one cell would lock its users' rows in different orders.
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${forecast.locationId}))`);
+      const inCell = sql`watch.lat = ${cell.lat} and watch.lon = ${cell.lon}`;
+      // Takes turns with each user's uploads and erasure, so that nothing is raised from settings just replaced.
+      const { rows: users } = await tx.execute<{ id: string }>(sql`
+        select id from ${accounts}
+        where id in (${userId ?? sql`select user_id from ${alertWatches} watch where ${inCell}`})
+        order by id for no key update`);
       await tx.execute(sql`
         with watched as (
           select watch.user_id, watch.threshold, watch.lat, watch.lon, watch.place_name, level.*
@@ -99,8 +100,7 @@ export class AlertRaising {
           join json_to_recordset(${JSON.stringify(levels)}::json) as level (
             type text, date date, band smallint, cause text, value float8, notify_at timestamptz, ends_at timestamptz
           ) on level.type = watch.type
-          where watch.lat = ${cell.lat} and watch.lon = ${cell.lon}
-            ${userId ? sql`and watch.user_id = ${userId}` : sql``}
+          where ${inCell} and watch.user_id = any(${sql.param(users.map(({ id }) => id))}::uuid[])
         ), withdrawn as (
           delete from ${alerts} alert using watched
           where (alert.user_id, alert.type, alert.date) = (watched.user_id, watched.type, watched.date)

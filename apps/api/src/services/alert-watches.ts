@@ -38,7 +38,7 @@ export async function redrawAlertWatches(db: Queries, userId: string, now: numbe
 }
 
 /** Withdraws a user's coming alerts that none of their watches would raise. */
-export async function withdrawUnwatched(db: Queries, userId: string, now: number): Promise<void> {
+async function withdrawUnwatched(db: Queries, userId: string, now: number): Promise<void> {
   await db.execute(sql`
     delete from ${alerts} alert
     where alert.user_id = ${userId} and alert.notify_at > ${new Date(now)} and not exists (
