@@ -1,4 +1,4 @@
-import { Logger as WorkerLogger } from 'graphile-worker';
+import { Logger as WorkerLogger, type Job } from 'graphile-worker';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { Failure } from './failure';
 
@@ -20,7 +20,8 @@ export function openLog(level: string, destination?: DestinationStream): Logger 
 
 /** The job runner's messages quote errors too, so only the fact and the error's outline are kept. */
 export function workerLogger(log: Logger): WorkerLogger {
-  return new WorkerLogger((scope) => (level, _message, meta) => {
-    if (level === 'error') log.error({ task: scope.taskIdentifier, err: meta?.error }, 'job runner error');
+  return new WorkerLogger(() => (level, _message, meta = {}) => {
+    const task = (meta.job as Job | undefined)?.task_identifier;
+    if (level === 'error') log.error({ task, err: meta.error ?? meta.fatalError }, 'job runner error');
   });
 }

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buildApi, type HttpOptions } from './app';
 import { connectDatabase, migrateDatabase } from './db/connection';
-import { startJobs } from './jobs/runner';
+import { runJobs } from './jobs/runner';
 import { assembleServices, type ServerServices } from './services/assemble';
 import type { ServerContext } from './services/context';
 
@@ -43,12 +43,14 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
   try {
     await migrateDatabase(db, log);
     await once(http.listen(options.port, options.host), 'listening');
-    const jobs = options.runsJobs ? await startJobs(services) : undefined;
+    const stopping = new AbortController();
+    const jobs = options.runsJobs && runJobs(services, stopping.signal);
     return {
       port: (http.address() as AddressInfo).port,
       services,
       async stop() {
-        await Promise.all([drain(), jobs?.stop()]);
+        stopping.abort();
+        await Promise.all([drain(), jobs]);
         await db.$client.end();
       },
     };

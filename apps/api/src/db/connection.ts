@@ -12,6 +12,7 @@ export type Database = NodePgDatabase & { $client: Pool };
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const NAMING = { casing: 'snake_case' } as const;
 const MIGRATIONS_FOLDER = fileURLToPath(new URL('../../drizzle', import.meta.url));
 
 export function connectDatabase(url: string, log: Logger): Database {
@@ -19,7 +20,14 @@ export function connectDatabase(url: string, log: Logger): Database {
   // The pool replaces a dropped connection, but an error event with no listener would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
-  return drizzle(pool, { casing: 'snake_case' });
+  // Drizzle's own never gives back a connection that fails at `begin`, so each outage would shrink the pool for good.
+  const transaction: Database['transaction'] = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, NAMING)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return Object.assign(drizzle(pool, NAMING), { transaction });
 }
 
 /** Brings the schema up to date. Servers that start together take turns. */

@@ -1,5 +1,7 @@
+import { once } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import { run, type Runner, type TaskList } from 'graphile-worker';
-import { USER_ALERTS_TASK } from '../db/job-queue';
+import { MAX_JOB_TRIES, queueJob, USER_ALERTS_TASK } from '../db/job-queue';
 import { workerLogger } from '../logging';
 import type { ServerServices } from '../services/assemble';
 import { clearExpired } from './clear-expired';
@@ -11,8 +13,7 @@ const HOURLY_AT_MINUTE = {
   refresh_cities: 35,
   clear_expired: 50,
 };
-/** With the runner's growing pauses, the last try comes before the next hourly run replaces the job. */
-const MAX_TRIES = 8;
+const RESTART_PAUSE_MS = 1000;
 const JOBS_AT_ONCE = 3;
 
 function tasksOf({ alerts, cities, entitlements, db, now }: ServerServices): TaskList {
@@ -25,20 +26,38 @@ function tasksOf({ alerts, cities, entitlements, db, now }: ServerServices): Tas
   };
 }
 
-/** Jobs live in PostgreSQL, so each runs on one server, and survives a restart. */
-export async function startJobs(services: ServerServices): Promise<Runner> {
+async function startRunner(services: ServerServices): Promise<Runner> {
   const hourly = Object.entries(HOURLY_AT_MINUTE);
-  const runner = await run({
+  for (const [task] of hourly) await queueJob(services.db, task);
+  return run({
     pgPool: services.db.$client,
     logger: workerLogger(services.log),
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
+    // Unbatched, a connection lost while a job's outcome is written ends the process. Batched, only the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: tasksOf(services),
     crontab: hourly
-      .map(([task, minute]) => `${minute} * * * * ${task} ?jobKey=${task}&max=${MAX_TRIES}`)
+      .map(([task, minute]) => `${minute} * * * * ${task} ?jobKey=${task}&max=${MAX_JOB_TRIES}`)
       .join('\n'),
   });
-  for (const [task] of hourly) await runner.addJob(task, {}, { jobKey: task, maxAttempts: MAX_TRIES });
-  return runner;
+}
+
+/**
+ * Runs jobs until the signal, starting anew whenever the runner gives up on a lost database. Jobs live in
+ * PostgreSQL, so each runs on one server, and survives a restart.
+ */
+export async function runJobs(services: ServerServices, signal: AbortSignal): Promise<void> {
+  const told = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const runner = await startRunner(services);
+      await Promise.race([runner.promise, told]);
+      if (signal.aborted) await runner.stop();
+    } catch (err) {
+      services.log.error({ err }, 'job runner error');
+    }
+    await Promise.race([pause(RESTART_PAUSE_MS, undefined, { ref: false }), told]);
+  }
 }
