@@ -28,7 +28,7 @@ function asFailure(error: unknown): Failure {
   if (status === 413)
     return new Failure('too_large', `The body is over ${limit} bytes.`, { field: 'request' });
   if (status < 500)
-    return new Failure('invalid_request', 'The request is not valid JSON.', { field: 'request' });
+    return new Failure('invalid_request', 'The body is not valid JSON in UTF-8.', { field: 'request' });
   return new Failure('internal', 'Something went wrong on the server.', { cause: error });
 }
 

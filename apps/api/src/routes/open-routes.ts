@@ -1,5 +1,6 @@
 import { codeRequestSchema, loginRequestSchema } from '@catkin/core/api/requests';
 import { Router, type RequestHandler } from 'express';
+import { clientAt } from '../client-address';
 import { Failure } from '../failure';
 import { readInput } from '../input';
 import { jsonBody } from '../middleware/json-body';
@@ -10,7 +11,7 @@ export function openRoutes({ db, signIn }: ServerServices): Router {
   const mailCode =
     (options: { mayCreate: boolean }): RequestHandler =>
     async (request, response) => {
-      await signIn.mailCode(readInput(codeRequestSchema, request.body).email, request.ip ?? '', options);
+      await signIn.mailCode(readInput(codeRequestSchema, request.body).email, clientAt(request.ip), options);
       response.status(202).json({ sent: true });
     };
 
@@ -25,6 +26,6 @@ export function openRoutes({ db, signIn }: ServerServices): Router {
     .post('/auth/code', jsonBody(), mailCode({ mayCreate: false }))
     .post('/auth/login', jsonBody(), async (request, response) => {
       const { email, code } = readInput(loginRequestSchema, request.body);
-      response.json(await signIn.logIn(email, code, request.ip ?? ''));
+      response.json(await signIn.logIn(email, code, clientAt(request.ip)));
     });
 }

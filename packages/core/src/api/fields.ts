@@ -24,7 +24,7 @@ export function typedText(maxCharacters: number): StringSchema {
 /** JavaScript reads 30 February as 2 March, so a date is real only if it reads back the same. */
 function isRealDate(date: string): boolean {
   const ms = Date.parse(date);
-  return Number.isFinite(ms) && localDateAt(ms, 0) === date;
+  return /^\d{4}-/.test(date) && Number.isFinite(ms) && localDateAt(ms, 0) === date;
 }
 
 export const uuidField = string()

@@ -105,6 +105,11 @@ const DATA_SCHEMAS: Record<RecordKind, Schema> = {
   }),
 };
 
+/** Under its key, so that a fault is named as `data.note`. */
+const RECORD_SCHEMAS = Object.fromEntries(
+  Object.entries(DATA_SCHEMAS).map(([kind, data]): [string, Schema] => [kind, object({ data })]),
+) as typeof DATA_SCHEMAS;
+
 const envelopeSchema = object({
   kind: oneOf(Object.keys(DATA_SCHEMAS)),
   id: label,
@@ -124,7 +129,7 @@ export function checkRecord(uploaded: unknown): SyncRecord {
     throw new ValidationError('A record has either data or deletedAt', undefined, 'deletedAt');
   }
   if (record.data === null) return record;
-  DATA_SCHEMAS[record.kind].validateSync(record.data, { strict: true });
+  RECORD_SCHEMAS[record.kind].validateSync(record, { strict: true });
   if (record.data.id !== record.id) throw new ValidationError('id must equal data.id', undefined, 'id');
   return record;
 }

@@ -1,4 +1,4 @@
-import { array, boolean, number, object, string } from 'yup';
+import { array, boolean, object, ref, string } from 'yup';
 import { FEEDBACK_CATEGORIES, MAX_FEEDBACK_CHARACTERS } from '../account/feedback';
 import { SYNC_BATCH_RECORDS } from '../sync/records';
 import {
@@ -53,9 +53,9 @@ export const receiptSchema = object({
   token: typedText(MAX_RECEIPT_CHARACTERS).required(),
 });
 
-const ruleField = number().required().integer().min(1).max(365);
+const ruleField = decimalField.required().integer().min(1).max(365);
 export const eligibilityRuleSchema = object({
   minLogs: ruleField,
-  minDays: ruleField,
+  minDays: ruleField.max(ref('windowDays'), '${path} cannot be more than windowDays'),
   windowDays: ruleField,
 });
