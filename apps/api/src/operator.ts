@@ -9,12 +9,14 @@ import { openLog } from './logging';
 import { Entitlements } from './services/entitlements';
 import { latestFeedback } from './services/feedback-inbox';
 import { changeEligibilityRule } from './services/remote-config';
+import { startSyncEra } from './services/sync-era';
 import { databaseSettings, readSettings } from './settings';
 
 const USAGE = `Usage: npm run -s operator -- COMMAND
   feedback [--count 50]                                the latest feedback, one JSON object a line
   grant --email ADDRESS [--days 30]                    give an account a period of the report
-  config [--minLogs N] [--minDays N] [--windowDays N]  show or change what unlocks the report`;
+  config [--minLogs N] [--minDays N] [--windowDays N]  show or change what unlocks the report
+  restored                                             after a restore, have every phone upload all it holds`;
 
 const log = openLog('silent');
 const countField = decimalField.integer().min(1).max(10_000);
@@ -46,8 +48,18 @@ const COMMANDS = new Map<string, Command>(
       flags: ['minLogs', 'minDays', 'windowDays'],
       run: async (db, flags) => [await changeEligibilityRule(db, flags)],
     },
+    restored: {
+      flags: [],
+      run: (db) => startSyncEra(db).then(async () => [{ accounts: await db.$count(accounts) }]),
+    },
   } satisfies Record<string, Command>),
 );
+
+/** JSON with every control character escaped, so that what users wrote cannot steer the terminal. */
+function printable(row: object): string {
+  const escaped = (control: string): string => `\\u${control.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return JSON.stringify(row).replace(/[\p{Cc}\p{Bidi_Control}]/gu, escaped);
+}
 
 try {
   const [name = '', ...args] = process.argv.slice(2);
@@ -58,12 +70,12 @@ try {
   const db = connectDatabase(readSettings(databaseSettings, process.env).DATABASE_URL, log);
   try {
     await migrateDatabase(db, log);
-    // As JSON, what users wrote cannot steer the terminal.
-    for (const row of await command.run(db, { ...values })) console.log(JSON.stringify(row));
+    for (const row of await command.run(db, { ...values })) console.log(printable(row));
   } finally {
     await db.$client.end();
   }
 } catch (error) {
-  console.error((error as Error).message);
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(message || code);
   process.exitCode = 1;
 }

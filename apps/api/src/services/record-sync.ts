@@ -9,6 +9,7 @@ import { Failure } from '../failure';
 import { faultIn } from '../input';
 import { redrawAlertWatches } from './alert-watches';
 import type { ServerContext } from './context';
+import { eraStart } from './sync-era';
 
 function sortUpload(uploaded: readonly unknown[]): { valid: SyncRecord[]; refused: SyncRefusal[] } {
   const valid: SyncRecord[] = [];
@@ -52,47 +53,48 @@ async function storeStates(
     .where(eq(accounts.id, userId));
 }
 
-function cursorIn([account]: { cursor: number }[]): number {
-  if (!account) throw new Failure('unauthorized', 'This account has been deleted.');
-  return account.cursor;
-}
+const selectHead = (db: Queries, userId: string) =>
+  db.select({ latest: accounts.syncCursor, start: eraStart }).from(accounts).where(eq(accounts.id, userId));
 
-const selectCursor = (db: Queries, userId: string) =>
-  db.select({ cursor: accounts.syncCursor }).from(accounts).where(eq(accounts.id, userId));
+function headIn<Head>([head]: Head[]): Head {
+  if (!head) throw new Failure('unauthorized', 'This account has been deleted.');
+  return head;
+}
 
 export class RecordSync {
   constructor(private readonly context: ServerContext) {}
 
-  async pull(userId: string, after: number): Promise<SyncPage> {
+  async pull(userId: string, cursor: number): Promise<SyncPage> {
     const { db } = this.context;
-    const latest = cursorIn(await selectCursor(db, userId));
-    if (after > latest) {
+    const { latest, start } = headIn(await selectHead(db, userId));
+    const after = cursor === 0 ? 0 : cursor - start;
+    if (after < 0 || after > latest) {
       throw new Failure(
         'cursor_ahead',
         'The server holds less than this cursor has seen. Upload everything again.',
       );
     }
-    if (after === latest) return { records: [], cursor: latest, hasMore: false };
+    if (after === latest) return { records: [], cursor: start + latest, hasMore: false };
     const rows = await db
       .select({ position: records.position, state: records.state })
       .from(records)
       .where(and(eq(records.userId, userId), gt(records.position, after), lte(records.position, latest)))
       .orderBy(asc(records.position))
       .limit(SYNC_BATCH_RECORDS);
-    const cursor = rows[SYNC_BATCH_RECORDS - 1]?.position ?? latest;
-    return { records: rows.map(({ state }) => state), cursor, hasMore: cursor < latest };
+    const reached = rows[SYNC_BATCH_RECORDS - 1]?.position ?? latest;
+    return { records: rows.map(({ state }) => state), cursor: start + reached, hasMore: reached < latest };
   }
 
   async push(userId: string, uploaded: readonly unknown[]): Promise<SyncReceipt> {
     const { valid, refused } = sortUpload(uploaded);
     return this.context.db.transaction(async (tx) => {
       // One user's uploads take turns, so positions commit in order and no cursor can pass a late one.
-      const cursorBefore = cursorIn(await selectCursor(tx, userId).for('no key update'));
+      const { latest, start } = headIn(await selectHead(tx, userId).for('no key update'));
       const winners = winningStates(valid, await heldStates(tx, userId, valid));
-      if (winners.length > 0) await storeStates(tx, userId, cursorBefore, winners);
+      if (winners.length > 0) await storeStates(tx, userId, latest, winners);
       if (winners.some(({ kind }) => affectsAlerts(kind)))
         await redrawAlertWatches(tx, userId, this.context.now());
-      return { refused, cursorBefore, cursor: cursorBefore + winners.length };
+      return { refused, cursorBefore: start + latest, cursor: start + latest + winners.length };
     });
   }
 }

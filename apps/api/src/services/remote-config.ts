@@ -12,11 +12,16 @@ export async function readEligibilityRule(db: Queries): Promise<EligibilityRule>
   return (row?.value as EligibilityRule | undefined) ?? DEFAULT_ELIGIBILITY_RULE;
 }
 
-export async function changeEligibilityRule(db: Queries, changes: object): Promise<EligibilityRule> {
-  const value = readInput(eligibilityRuleSchema, { ...(await readEligibilityRule(db)), ...changes });
+export async function storeConfig(db: Queries, key: string, value: unknown): Promise<void> {
   await db
     .insert(remoteConfig)
-    .values({ key: KEY, value })
+    .values({ key, value })
     .onConflictDoUpdate({ target: remoteConfig.key, set: { value } });
-  return value;
+}
+
+export async function changeEligibilityRule(db: Queries, changes: object): Promise<EligibilityRule> {
+  const rule = readInput(eligibilityRuleSchema, { ...(await readEligibilityRule(db)), ...changes });
+  // Only looking must not pin today's default.
+  if (Object.keys(changes).length > 0) await storeConfig(db, KEY, rule);
+  return rule;
 }
