@@ -8,12 +8,17 @@ import { configuredVerifiers } from './store-settings';
 try {
   const settings = readSettings(serverSettings, process.env);
   const log = openLog(settings.LOG_LEVEL);
+  // Node's own report of a crash would print the error's message, and whatever that quotes.
+  process.on('uncaughtException', (err) => {
+    log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
   const server = await launchServer({
     databaseUrl: settings.DATABASE_URL,
     host: settings.HOST,
     port: settings.PORT,
     proxyHops: settings.PROXY_HOPS,
-    webOrigins: settings.WEB_ORIGINS.match(/[^\s,]+/g) ?? [],
+    webOrigins: settings.WEB_ORIGINS.map((url) => new URL(url).origin),
     runsJobs: settings.RUN_JOBS,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     provider: openMeteoProvider(settings.ENVIRONMENT_URL),

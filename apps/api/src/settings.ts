@@ -1,4 +1,4 @@
-import { boolean, number, object, string, type InferType, type Schema, type StringSchema } from 'yup';
+import { array, boolean, number, object, string, type InferType, type Schema, type StringSchema } from 'yup';
 
 const MAX_PORT = 65_535;
 
@@ -8,7 +8,9 @@ const required = string().trim().required('${path} is not set');
 function urlOf(...schemes: string[]): StringSchema<string> {
   const starts = schemes.map((scheme) => `${scheme}://`);
   return required.test('url', `\${path} must be a URL that starts with ${starts.join(' or ')}`, (url) => {
-    return !url || starts.some((start) => url.startsWith(start));
+    // The address of a PostgreSQL socket has a user and no host.
+    const isWellFormed = URL.canParse(url.replace('@/', '@socket/'));
+    return !url || (isWellFormed && starts.some((start) => url.startsWith(start)));
   });
 }
 
@@ -23,7 +25,9 @@ export const serverSettings = databaseSettings.shape({
   PORT: wholeNumber.max(MAX_PORT).default(3000),
   HOST: string().default('127.0.0.1'),
   PROXY_HOPS: wholeNumber.default(0),
-  WEB_ORIGINS: string().default(''),
+  WEB_ORIGINS: array(urlOf('http', 'https'))
+    .transform((_, listed: string) => listed.match(/[^\s,]+/g) ?? [])
+    .default([]),
   RUN_JOBS: boolean().typeError('${path} must be true or false').default(true),
   LOG_LEVEL: string().oneOf(['info', 'warn', 'error', 'silent']).default('info'),
 });
