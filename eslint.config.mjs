@@ -21,5 +21,6 @@ export default defineConfig(
     },
   },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['bench/app/stopwatch.js'], languageOptions: { globals: { scheduler: 'readonly' } } },
   { files: TESTS, rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
 );

@@ -1,4 +1,6 @@
 const product = require('@catkin/mobile/app.config');
 
 // The same app, with its pictures found from this folder.
-module.exports = JSON.parse(JSON.stringify(product).replaceAll('./assets/', '../apps/mobile/assets/'));
+const config = JSON.parse(JSON.stringify(product).replaceAll('./assets/', '../apps/mobile/assets/'));
+
+module.exports = { ...config, web: { ...config.web, favicon: config.icon } };

@@ -10,5 +10,6 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  outputDir: '../../test-results',
   use: { launchOptions: chromiumLaunchOptions(), actionTimeout: 20_000 },
 });

@@ -18,7 +18,7 @@ export interface Remembered {
   alerts: HeldAlert[];
   feedback: Feedback[];
   entitlement: Entitlement | null;
-  /** A purchase that the server has not answered yet: just begun, or with its receipt. */
+  /** A purchase or restore that the server has not answered yet: just begun, or with its receipt. */
   openPurchase: 'begun' | Receipt | null;
   /** The server was asked to delete the account, and its answer has not arrived. */
   erasing: boolean;
@@ -39,7 +39,7 @@ const NOTHING_YET: Remembered = {
 
 /** Read once as the account opens. A change shows only when it is in SQLite. */
 export class PhoneMemory {
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Set<(key: keyof Remembered) => void>();
 
   private constructor(
     private readonly db: LocalDatabase,
@@ -70,11 +70,11 @@ export class PhoneMemory {
       if (json === JSON.stringify(this.values[key])) return;
       await sql.query('insert or replace into memory (key, value) values (?, ?)', [key, json]);
       this.values[key] = value;
-      for (const listener of this.listeners) listener();
+      for (const listener of this.listeners) listener(key);
     });
   }
 
-  readonly onChange = (listener: () => void): (() => void) => {
+  readonly onChange = (listener: (key: keyof Remembered) => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };

@@ -12,7 +12,7 @@ export class Chore {
 
   constructor(
     private readonly work: () => Promise<void>,
-    private readonly pace: { longestRetryMs: number; repeatMs?: number },
+    private readonly pace: { longestRetryMs: number; repeatMs?: number | (() => number) },
   ) {}
 
   /** Resolves after a run that began after this call, with whether it succeeded. */
@@ -41,8 +41,9 @@ export class Chore {
       this.failures += 1;
     }
     const { longestRetryMs, repeatMs } = this.pace;
+    const rest = typeof repeatMs === 'function' ? repeatMs() : repeatMs;
     const pause =
-      this.failures > 0 ? Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), longestRetryMs) : repeatMs;
+      this.failures > 0 ? Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), longestRetryMs) : rest;
     if (pause && !this.isStopped) this.timer = setTimeout(() => void this.run(), pause);
     return this.failures === 0;
   }

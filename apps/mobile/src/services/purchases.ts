@@ -1,4 +1,5 @@
 import { opensReport, type Entitlement, type Receipt } from '@catkin/core/entitlement/entitlement';
+import { HOUR_MS } from '@catkin/core/time/instants';
 import { Mutex } from 'async-mutex';
 import type { AccountContext } from './account-context';
 import { CallFailure, failureCodeOf } from './backend';
@@ -34,25 +35,35 @@ export class Purchases {
   }
 
   restore(): Promise<PurchaseOutcome> {
+    const { call, device, memory } = this.context;
     return this.turn
       .runExclusive(async () => {
-        const receipt = await this.context.device.billing?.restore();
-        return receipt ? this.verify(receipt) : this.adopt(await this.context.call('GET /entitlement'));
+        await memory.update('openPurchase', (open) => open ?? 'begun');
+        const receipt = await device.billing?.restore();
+        return receipt ? this.verify(receipt) : this.adopt(await call('GET /entitlement'));
       })
       .catch(() => 'unreachable' as const);
   }
 
-  /** Finishes a purchase that was cut off, and learns of renewals and refunds. */
+  /** Finishes a purchase that was cut off, and learns of renewals, refunds and a new subscription made in the store. */
   refresh(): Promise<void> {
     const { call, device, memory } = this.context;
     return this.turn.runExclusive(async () => {
-      const open = memory.get('openPurchase');
-      const receipt = open === 'begun' ? await device.billing?.currentReceipt() : open;
-      if (receipt && (await this.verify(receipt)) === 'unverified')
-        throw new CallFailure('store_unavailable');
-      await memory.set('openPurchase', null);
       await this.adopt(await call('GET /entitlement'));
+      const open = memory.get('openPurchase');
+      const asksStore =
+        open === 'begun' || (open === null && memory.get('entitlement')?.status === 'expired');
+      const receipt = asksStore ? await device.billing?.currentReceipt() : open;
+      if (!receipt) return memory.set('openPurchase', null);
+      if ((await this.verify(receipt)) === 'unverified') throw new CallFailure('store_unavailable');
     });
+  }
+
+  /** Hourly, and as the paid period ends, so that a renewal leaves no gap. */
+  msUntilRefresh(): number {
+    const { device, memory } = this.context;
+    const left = Date.parse(memory.get('entitlement')?.expiresAt ?? '') - device.clock.now();
+    return left > 0 ? Math.min(left, HOUR_MS) : HOUR_MS;
   }
 
   /** The receipt is kept until the server has given a final answer. */

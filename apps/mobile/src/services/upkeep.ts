@@ -51,7 +51,10 @@ export class Upkeep {
       snapshots: new Chore(() => fillSnapshots(context), EAGER),
       alerts: new Chore(refreshAlerts, { ...PATIENT, repeatMs: HOUR_MS }),
       notifications: new Chore(arrangeNotifications, PATIENT),
-      entitlement: new Chore(() => purchases.refresh(), { ...PATIENT, repeatMs: HOUR_MS }),
+      entitlement: new Chore(() => purchases.refresh(), {
+        ...PATIENT,
+        repeatMs: () => purchases.msUntilRefresh(),
+      }),
       feedback: new Chore(() => sendQueuedFeedback(context), PATIENT),
       position: new Chore(() => trackPosition(context), { ...PATIENT, repeatMs: 15 * MINUTE_MS }),
     };
@@ -61,7 +64,13 @@ export class Upkeep {
     const { records, device, memory } = this.context;
     this.unsubscribes.push(
       records.onChange((event) => this.follow(event)),
+      memory.onChange((key) => {
+        if (key === 'feedback') void this.chores.feedback.run();
+        if (key === 'openPurchase' && memory.get(key) === 'begun') void this.chores.entitlement.run();
+      }),
       this.connection.subscribe((now, before) => {
+        // Sync retries eagerly, and so finds out when the server is back.
+        if (!now.isOnline && before.isOnline) void this.chores.sync.run();
         // With one route dead behind a proxy, the connection flaps, and each flap would start everything again.
         const isRested = Math.abs(device.clock.now() - this.caughtUpAt) > EAGER.longestRetryMs;
         if (now.isOnline && !before.isOnline && isRested) void this.catchUp();

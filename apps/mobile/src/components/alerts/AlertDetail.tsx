@@ -43,7 +43,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
         <Row>
           <LevelTag named kind={alert.type === 'pollen' ? 'pollen' : 'pollution'} band={alert.band} />
         </Row>
-        <Words variant="heading" role="heading" aria-level={2}>
+        <Words variant="heading" level={2}>
           {alertText.summary(alert)}
         </Words>
         <GlyphLine

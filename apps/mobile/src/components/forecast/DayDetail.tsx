@@ -6,7 +6,7 @@ import { absenceOf, peakOfDay, type IndexKind, type Outlook } from '@catkin/core
 import { useState, type ReactElement } from 'react';
 import { airText, indexName } from '../../i18n/air';
 import { forecastText } from '../../i18n/forecast';
-import { Card, CardTitle } from '../kit/Card';
+import { Card, CardHeading } from '../kit/Card';
 import { GlyphLine } from '../kit/GlyphLine';
 import { Row } from '../kit/Layout';
 import { Segmented } from '../kit/Segmented';
@@ -29,7 +29,7 @@ export function DayDetail({ day, outlook }: { day: DailyForecast; outlook: Outlo
     <>
       <Card>
         <Row wrap spread>
-          <CardTitle title={forecastText.throughTheDay} />
+          <CardHeading title={forecastText.throughTheDay} />
           <Segmented
             label={forecastText.chartKind}
             options={KINDS}

@@ -61,7 +61,7 @@ export function HistoryList({ profile }: { profile: Profile }): ReactElement {
     if (item.kind === 'day') {
       return (
         <Row spread style={styles.day}>
-          <Words variant="strong" role="heading" aria-level={2}>
+          <Words variant="strong" level={2}>
             {day}
           </Words>
           <Words variant="small">{historyText.dayTotal(item.severity)}</Words>

@@ -16,9 +16,9 @@ interface CardProps {
   children: ReactNode;
 }
 
-export function CardTitle({ title, aside }: { title: string; aside?: string }): ReactElement {
+export function CardHeading({ title, aside }: { title: string; aside?: string }): ReactElement {
   return (
-    <Words variant="strong" role="heading" aria-level={2}>
+    <Words variant="strong" level={2}>
       {title}
       {aside ? <Words variant="small"> {aside}</Words> : null}
     </Words>
@@ -35,7 +35,7 @@ export function Card({ title, aside, tinted, tight, onPress, children }: CardPro
   ];
   const content = (
     <>
-      {title ? <CardTitle title={title} aside={aside} /> : null}
+      {title ? <CardHeading title={title} aside={aside} /> : null}
       {children}
     </>
   );

@@ -33,7 +33,7 @@ export function Dialog({
         ) : null}
         <View style={styles.box}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Words variant="heading" role="heading">
+            <Words variant="heading" level={1}>
               {title}
             </Words>
             {children}

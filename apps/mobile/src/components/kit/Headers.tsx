@@ -21,7 +21,7 @@ export function goBack(): void {
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
   return (
     <Row gap="md" style={styles.header}>
-      <Words variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
+      <Words variant="title" level={1} maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </Words>
       <Row gap="xs" fill style={styles.controls}>
@@ -39,7 +39,7 @@ export function BackHeader({
   return (
     <Row gap="xs">
       <GlyphButton icon="chevron-back" label={commonText.back} onPress={onBack} edge="start" />
-      <Words variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} fill>
+      <Words variant="heading" level={1} numberOfLines={2} maxFontSizeMultiplier={1.4} fill>
         {title}
       </Words>
       {children}

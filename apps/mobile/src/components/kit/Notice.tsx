@@ -32,7 +32,7 @@ export function Notice({ icon, title, body, action, onRetry }: NoticeProps): Rea
     <Card>
       <Column style={useStyles().message}>
         <Emblem icon={icon} />
-        <Words variant="heading" role="heading" aria-level={2} centred>
+        <Words variant="heading" level={2} centred>
           {title}
         </Words>
         {body ? (

@@ -72,7 +72,7 @@ export function RowGroup({ heading, children }: { heading?: string; children: Re
   return (
     <Column>
       {heading ? (
-        <Words variant="label" ink="secondary" role="heading" aria-level={2} style={styles.heading}>
+        <Words variant="label" ink="secondary" level={2} style={styles.heading}>
           {heading}
         </Words>
       ) : null}

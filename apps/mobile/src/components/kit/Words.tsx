@@ -8,6 +8,8 @@ export type Ink = 'text' | 'secondary' | 'accent' | 'onAccent' | 'danger' | 'pag
 interface WordsProps extends TextProps {
   variant?: keyof typeof TYPE_SCALE;
   ink?: Ink;
+  /** Makes it a heading of the screen (1) or of a part of it (2). */
+  level?: 1 | 2;
   /** Takes the room that is left in a row. */
   fill?: boolean;
   centred?: boolean;
@@ -15,12 +17,22 @@ interface WordsProps extends TextProps {
 
 const MAX_TEXT_SCALE = 2;
 
-export function Words({ variant = 'body', ink, fill, centred, style, ...text }: WordsProps): ReactElement {
+export function Words({
+  variant = 'body',
+  ink,
+  level,
+  fill,
+  centred,
+  style,
+  ...text
+}: WordsProps): ReactElement {
   const inks = useInks();
   const isAside = variant === 'small' || variant === 'caption';
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      role={level && 'heading'}
+      aria-level={level}
       {...text}
       style={[
         styles[variant],

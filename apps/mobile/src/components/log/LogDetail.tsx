@@ -54,8 +54,7 @@ export function LogDetail({ log, snapshot }: LogWithAir): ReactElement {
       <Card>
         <Words
           variant="heading"
-          role="heading"
-          aria-level={2}
+          level={2}
         >{`${dateText.relative(log.localDate, today)}, ${timeOfMoment(log)}`}</Words>
         <Row gap="md" wrap>
           <GlyphLine small icon="location-outline">

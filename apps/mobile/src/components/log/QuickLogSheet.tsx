@@ -61,7 +61,7 @@ export function QuickLogSheet({ initial, onClose }: QuickLogSheetProps): ReactEl
       onClose={() => setIsHidden(true)}
     >
       <Row style={styles.gutter}>
-        <Words variant="heading" role="heading" fill>
+        <Words variant="heading" level={1} fill>
           {logText.title}
         </Words>
         <GlyphButton icon="close" label={commonText.close} edge="end" onPress={() => sheet.current?.hide()} />

@@ -20,7 +20,7 @@ export function VerdictCard({ findings, name }: { findings: Findings; name: stri
           <Tag look="solid" text={badge} />
         </Row>
       ) : null}
-      <Words variant="heading" role="heading" aria-level={2}>
+      <Words variant="heading" level={2}>
         {headline}
       </Words>
       {details.map((sentence) => (

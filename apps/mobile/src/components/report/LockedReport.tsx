@@ -106,7 +106,7 @@ export function LockedReport({ profile }: { profile: Profile }): ReactElement {
   return (
     <>
       <Card tinted>
-        <Words variant="heading" role="heading" aria-level={2}>
+        <Words variant="heading" level={2}>
           {(eligible ? unlockText.ready : unlockText.locked)(profile.name)}
         </Words>
         <Progress label={unlockText.logs(logs, rule)} count={logs} needed={rule.minLogs} />

@@ -31,7 +31,6 @@ export function FeedbackForm(): ReactElement {
 
   const send = handleSubmit(async (message) => {
     await queueFeedback(account, { id, ...message });
-    void account.upkeep.chores.feedback.run();
     guard.release();
     goBack();
     announce(isOnline ? feedbackText.sent : feedbackText.queued);

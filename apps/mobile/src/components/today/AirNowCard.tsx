@@ -44,7 +44,7 @@ export function AirNowCard({ outlook, trigger, onRetry }: AirNowCardProps): Reac
   return (
     <Card>
       <Column gap="md">
-        <Words variant="heading" role="heading" aria-level={2}>
+        <Words variant="heading" level={2}>
           {peak ? todayText.headline(peak) : todayText.noHeadline[failed.includes('air') ? 'down' : 'other']}
         </Words>
         <Row>

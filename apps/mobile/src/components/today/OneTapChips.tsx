@@ -10,7 +10,7 @@ import { symptomName } from '../../i18n/symptoms';
 import type { Undo } from '../../services/logging';
 import { markFeelingFine, tapSymptom } from '../../services/one-tap';
 import { announce, useOverlays } from '../../store/overlay-store';
-import { CardTitle } from '../kit/Card';
+import { CardHeading } from '../kit/Card';
 import { Chip } from '../kit/Chip';
 import { Glyph } from '../kit/Glyph';
 import { Column, Row } from '../kit/Layout';
@@ -41,7 +41,7 @@ export function OneTapChips({ profile }: { profile: Profile }): ReactElement {
 
   return (
     <Column>
-      <CardTitle title={oneTapText.question(name)} aside={oneTapText.hint} />
+      <CardHeading title={oneTapText.question(name)} aside={oneTapText.hint} />
       <Row wrap style={{ minHeight: MIN_TAP_PT }}>
         {usual?.map((type) => (
           <Chip

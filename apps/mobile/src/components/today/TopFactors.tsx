@@ -72,11 +72,11 @@ export function TopFactors({
   trigger: PersonalTrigger | null;
 }): ReactElement {
   const allergens = rankAllergens(day.allergenLevels);
-  const pollutants = rankPollutants(day.subIndexes);
+  const isPolluted = (day.pollutionIndex ?? 0) >= CAUTION_BAND;
+  // On a bad day, a pollutant that happens to be low must not read as good news.
+  const pollutants = rankPollutants(day.subIndexes).filter(({ band }) => !isPolluted || band > 1);
   const pollutantsMatter =
-    day.pollenIndex === null ||
-    (day.pollutionIndex ?? 0) >= CAUTION_BAND ||
-    isPollutant(trigger?.verdict.factor ?? '');
+    day.pollenIndex === null || isPolluted || isPollutant(trigger?.verdict.factor ?? '');
   return (
     <>
       {allergens.length > 0 && (

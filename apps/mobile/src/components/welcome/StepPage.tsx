@@ -39,7 +39,7 @@ export function StepPage({ step, icon, text, primary, secondary, children }: Ste
     <Page header={header} footer={footer}>
       <Column gap="md" style={styles.question}>
         <Emblem icon={icon} />
-        <Words variant="title" role="heading">
+        <Words variant="title" level={1}>
           {text.title}
         </Words>
         <Words ink="secondary">{text.body}</Words>

@@ -44,7 +44,7 @@ export function Welcome({ reason, email = '' }: { reason?: SignOutReason; email?
       <Column gap="xl" style={styles.pitch}>
         <Column gap="xs">
           <CatkinMark size={96} />
-          <Words variant="figure" role="heading">
+          <Words variant="figure" level={1}>
             {welcomeText.name}
           </Words>
           <Words variant="heading" ink="secondary">
