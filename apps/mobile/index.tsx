@@ -5,8 +5,8 @@ import { launchCatkin } from './src/launch';
 import { refreshInBackground } from './src/platform/expo/background-refresh';
 import { phoneServices } from './src/platform/expo/phone-services';
 
-const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-if (typeof apiUrl !== 'string') throw new Error('This build was made without CATKIN_API_URL.');
+// app.config.js fails any native build that has no address.
+const apiUrl: string = Constants.expoConfig?.extra?.apiUrl;
 
 // No billing is handed in until the binding to the stores exists: see docs/stores.md.
 const catkin = launchCatkin({ ...phoneServices(), apiUrl, billing: null });
