@@ -32,6 +32,13 @@ test.each(['2027-05-11T10:10:00+05:30', '2027-05-11T10:10 05:30', '2027-05-11T04
   },
 );
 
+test('a reply kept from one hour is not served as the next', async () => {
+  api.clock.set('2027-05-11T09:59:00Z');
+  await environment();
+  api.clock.set('2027-05-11T10:00:00Z');
+  expect((await environment()).takenAt).toBe('2027-05-11T10:00:00.000Z');
+});
+
 test('a negative or non-numeric value is null, and the rest still counts', async () => {
   api.feed.air = () => ({ pm25: -1, ozone: '60', grass: NaN, no2: Infinity });
   api.feed.weather = () => ({ tempC: -12.5, humidity: -3 });

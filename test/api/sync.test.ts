@@ -19,7 +19,7 @@ const manyLogs = (length) => Array.from({ length }, () => newLog());
 
 /** What the server holds once these states have arrived, one upload each. */
 async function heldAfter(...states) {
-  for (const state of states) await pushStates(user, [state]);
+  for (const state of states) await pushStates(user, [state].flat());
   return (await pullPage(user)).records;
 }
 
@@ -90,6 +90,14 @@ test('pages hold every record, and one that is edited between them comes again',
   const changed = edited(first[0], { note: 'meanwhile' }, 2e6);
   await pushStates(user, [changed]);
   expect(await pullPage(user, page.cursor)).toMatchObject({ records: [...rest, changed], hasMore: false });
+});
+
+test('a page whose records have all been edited since is empty, and says that more follow', async () => {
+  const logs = manyLogs(SYNC_BATCH_RECORDS);
+  const removals = logs.map((log) => deleted(log, 2e6));
+  expect(await heldAfter(logs, removals)).toEqual([]);
+  const { cursor, hasMore } = await pullPage(user);
+  expect([hasMore, (await pullPage(user, cursor)).records]).toEqual([true, removals]);
 });
 
 test('a cursor cannot pass an upload that commits late', async () => {

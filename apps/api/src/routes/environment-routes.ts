@@ -1,6 +1,5 @@
 import type { SnapshotBatchReply } from '@catkin/core/api/replies';
 import { environmentQuerySchema, placeQuerySchema, snapshotBatchSchema } from '@catkin/core/api/requests';
-import { snapshotHour } from '@catkin/core/diary/snapshot';
 import { opensReport } from '@catkin/core/entitlement/entitlement';
 import type { Forecast } from '@catkin/core/forecast/forecast';
 import { cellId, toCell } from '@catkin/core/place/grid';
@@ -10,6 +9,7 @@ import { readInput } from '../input';
 import { callerOf } from '../middleware/authenticate';
 import { jsonBody } from '../middleware/json-body';
 import type { ServerServices } from '../services/assemble';
+import { todayAt } from '../services/zones';
 
 export function environmentRoutes(services: ServerServices): Router {
   const { snapshots, forecasts, histories, cities, entitlements, replyCache, now } = services;
@@ -17,7 +17,7 @@ export function environmentRoutes(services: ServerServices): Router {
     .get('/environment', async (request, response) => {
       const point = readInput(environmentQuerySchema, request.query);
       const json = await replyCache.json(
-        `environment ${cellId(point)} ${point.at ? snapshotHour(point.at) : 'now'}`,
+        `environment ${cellId(point)} ${snapshots.hourOf(point)}`,
         () => snapshots.one(point, callerOf(response).userId),
         ({ pending }) => pending.length === 0,
       );
@@ -38,7 +38,7 @@ export function environmentRoutes(services: ServerServices): Router {
         return forecast;
       };
       const json = await replyCache.json(
-        `forecast ${cellId(cell)}`,
+        `forecast ${cellId(cell)} ${todayAt(cell, now())}`,
         produce,
         ({ failed }) => failed.length === 0,
       );
@@ -51,7 +51,7 @@ export function environmentRoutes(services: ServerServices): Router {
         throw new Failure('not_entitled', 'A place’s history is part of the Personal Report.');
       }
       const json = await replyCache.json(
-        `history ${cellId(cell)}`,
+        `history ${cellId(cell)} ${todayAt(cell, now())}`,
         () => histories.of(cell, userId),
         ({ weatherFailed }) => !weatherFailed,
       );

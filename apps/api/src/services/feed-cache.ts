@@ -55,7 +55,7 @@ export function hourIn(days: CachedDays, at: number): FeedHour | undefined {
 export function joinParts(parts: readonly CachedDays[]): Map<number, FeedHour> {
   const joined = new Map<number, FeedHour>();
   for (const day of parts.flatMap((days) => [...days.values()])) {
-    for (const hour of day.hours) joined.set(hour.at, { ...joined.get(hour.at), ...hour });
+    for (const hour of day.hours) joined.set(hour.at, Object.assign(joined.get(hour.at) ?? {}, hour));
   }
   return joined;
 }

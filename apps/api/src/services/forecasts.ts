@@ -5,7 +5,7 @@ import { cutLocalDay } from '@catkin/core/feed/local-days';
 import { FORECAST_DAY_COUNT, type Forecast } from '@catkin/core/forecast/forecast';
 import { cellId, type Coordinates } from '@catkin/core/place/grid';
 import { hourStart, isoAt } from '@catkin/core/time/instants';
-import { localDateAt, shiftDate } from '@catkin/core/time/local-time';
+import { shiftDate } from '@catkin/core/time/local-time';
 import type { ServerContext } from './context';
 import {
   hourIn,
@@ -16,7 +16,7 @@ import {
   type CachedParts,
   type FeedCache,
 } from './feed-cache';
-import { zoneAt } from './zones';
+import { todayAt, zoneAt } from './zones';
 
 /** A part is as old as the oldest of its coming days. Null when it lacks this very hour. */
 function fetchedAtOf(days: CachedDays, now: number): string | null {
@@ -58,7 +58,7 @@ export class Forecasts {
     const hours = joinParts(working.map((part) => parts[part]));
     const known = [...hours.values()];
     const { timezone, offsetAt } = zoneAt(cell);
-    const today = localDateAt(now, offsetAt(now));
+    const today = todayAt(cell, now);
     const source = { locationId: cellId(cell), fetchedAt };
     return {
       ...source,

@@ -3,11 +3,11 @@ import { summarisePast } from '@catkin/core/feed/past-days';
 import type { Coordinates } from '@catkin/core/place/grid';
 import { HISTORY_DAY_COUNT, type PlaceHistory } from '@catkin/core/report/history';
 import { hourStart, isoAt } from '@catkin/core/time/instants';
-import { datesEnding, localDateAt, shiftDate } from '@catkin/core/time/local-time';
+import { datesEnding, shiftDate } from '@catkin/core/time/local-time';
 import { Failure } from '../failure';
 import type { ServerContext } from './context';
 import { datesIn, joinParts, utcDate, type CachedDays, type FeedCache } from './feed-cache';
-import { zoneAt } from './zones';
+import { todayAt, zoneAt } from './zones';
 
 export class PlaceHistories {
   constructor(
@@ -19,7 +19,7 @@ export class PlaceHistories {
   async of(cell: Coordinates, userId: string): Promise<PlaceHistory> {
     const now = this.context.now();
     const { offsetAt } = zoneAt(cell);
-    const today = localDateAt(now, offsetAt(now));
+    const today = todayAt(cell, now);
     // A local day can reach into the UTC day on either side.
     const span = { first: shiftDate(today, -HISTORY_DAY_COUNT), last: shiftDate(today, 1) };
     const { air, weather } = await this.feed.read({ cell, span, expected: [hourStart(now)], userId });

@@ -75,13 +75,13 @@ export class RecordSync {
       );
     }
     if (after === latest) return { records: [], cursor: start + latest, hasMore: false };
+    // A range of positions and not a limit, under which the planner may sort all that is left for every page.
+    const reached = Math.min(after + SYNC_BATCH_RECORDS, latest);
     const rows = await db
-      .select({ position: records.position, state: records.state })
+      .select({ state: records.state })
       .from(records)
-      .where(and(eq(records.userId, userId), gt(records.position, after), lte(records.position, latest)))
-      .orderBy(asc(records.position))
-      .limit(SYNC_BATCH_RECORDS);
-    const reached = rows[SYNC_BATCH_RECORDS - 1]?.position ?? latest;
+      .where(and(eq(records.userId, userId), gt(records.position, after), lte(records.position, reached)))
+      .orderBy(asc(records.position));
     return { records: rows.map(({ state }) => state), cursor: start + reached, hasMore: reached < latest };
   }
 

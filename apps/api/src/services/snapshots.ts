@@ -65,7 +65,7 @@ export class Snapshots {
     );
   }
 
-  private hourOf({ at }: Point): number {
+  hourOf({ at }: Point): number {
     return hourStart(at ? Date.parse(at) : this.context.now());
   }
 

@@ -1,5 +1,6 @@
 import { cellId, type Coordinates } from '@catkin/core/place/grid';
-import type { Clock } from '@catkin/core/time/local-time';
+import { MINUTE_MS } from '@catkin/core/time/instants';
+import { localDateAt, type Clock } from '@catkin/core/time/local-time';
 import { tzOffset } from '@date-fns/tz';
 import lookUpZone from '@photostructure/tz-lookup';
 import { LRUCache } from 'lru-cache';
@@ -17,4 +18,9 @@ const offsets = new LRUCache<string, number, { timezone: string; ms: number }>({
 export function zoneAt(cell: Coordinates): { timezone: string; offsetAt: Clock['offsetAt'] } {
   const timezone = METRO_ZONES.get(cellId(cell)) ?? lookUpZone(cell.lat, cell.lon);
   return { timezone, offsetAt: (ms) => offsets.memo(`${timezone}@${ms}`, { context: { timezone, ms } }) };
+}
+
+/** The place's own date. Clocks change only on a quarter of an hour, so one offset serves for all of it. */
+export function todayAt(cell: Coordinates, now: number): string {
+  return localDateAt(now, zoneAt(cell).offsetAt(now - (now % (15 * MINUTE_MS))));
 }
