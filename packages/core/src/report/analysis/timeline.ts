@@ -4,21 +4,34 @@ export interface DiaryDay {
   date: string;
   /** The sum of the day's logs; 0 for a clear day with no log; null for a day with neither. */
   severity: number | null;
+  /** The severity of its heaviest log; 0 with no log. */
+  heaviest: number;
   place: number;
 }
 
-/** The diary day by day. A day with no entry takes the place of the nearest one that has, the earlier on a tie. */
-export function timelineOf({ dates, logs, clearDays }: Diary): DiaryDay[] {
-  const known = new Map<string, DiaryDay>(
-    clearDays.map(({ date, place }) => [date, { date, severity: 0, place }]),
-  );
-  // In rising order, so that a day spent in two places goes to that of its heaviest log.
-  for (const { date, totalSeverity, place } of [...logs].sort(
-    (a, b) => a.totalSeverity - b.totalSeverity || b.place - a.place,
-  )) {
-    known.set(date, { date, severity: (known.get(date)?.severity ?? 0) + totalSeverity, place });
+/** The days that have an entry, by date. One spent in two places goes to that of its heaviest log. */
+function daysWithEntry({ logs, clearDays }: Diary): Map<string, DiaryDay> {
+  const days = new Map<string, DiaryDay>();
+  for (const { date, totalSeverity, place } of [
+    ...clearDays.map((day) => ({ ...day, totalSeverity: 0 })),
+    ...logs,
+  ]) {
+    const day = days.get(date) ?? { date, severity: 0, heaviest: 0, place };
+    const leads = totalSeverity > day.heaviest || (totalSeverity === day.heaviest && place < day.place);
+    days.set(date, {
+      date,
+      severity: (day.severity ?? 0) + totalSeverity,
+      heaviest: Math.max(day.heaviest, totalSeverity),
+      place: leads ? place : day.place,
+    });
   }
-  const entries = dates.map((date) => known.get(date));
+  return days;
+}
+
+/** The diary day by day. A day with no entry takes the place of the nearest one that has, the earlier on a tie. */
+export function timelineOf(diary: Diary): DiaryDay[] {
+  const known = daysWithEntry(diary);
+  const entries = diary.dates.map((date) => known.get(date));
 
   function placeNear(index: number): number {
     for (let apart = 1; apart < entries.length; apart++) {
@@ -27,5 +40,7 @@ export function timelineOf({ dates, logs, clearDays }: Diary): DiaryDay[] {
     }
     return 0;
   }
-  return dates.map((date, index) => entries[index] ?? { date, severity: null, place: placeNear(index) });
+  return diary.dates.map(
+    (date, index) => entries[index] ?? { date, severity: null, heaviest: 0, place: placeNear(index) },
+  );
 }
