@@ -126,14 +126,15 @@ class Phone extends Handset {
 
 /** Returns a `test` that hands its body a new phone. The tests of one file share a server. */
 export function phoneTests() {
-  let api;
+  let api, phone;
   beforeAll(async () => void (api = await startApi()));
+  afterEach(() => phone.kill());
   afterAll(() => api.stop());
 
   return (name, body) =>
     test(name, async () => {
-      const phone = new Phone(api);
+      phone = new Phone(api);
       await phone.setTime(START);
-      await body(phone, api).finally(() => phone.kill());
+      await body(phone, api);
     });
 }
