@@ -118,6 +118,14 @@ describe.each(routesWith('body'))('%s', (route) => {
     );
   });
 
+  test('refuses a list longer than any batch, wherever it is', async () => {
+    expectRefusal(
+      await send(route, { body: `{"a":[${Array(501).fill(0)}],${soundText.slice(1)}` }),
+      400,
+      'a',
+    );
+  });
+
   test('names a missing field when there is no body', async () => {
     const { status, body } = await send(route, {});
     expect(status).toBe(400);

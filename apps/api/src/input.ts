@@ -1,8 +1,11 @@
+import { SYNC_BATCH_RECORDS } from '@catkin/core/sync/records';
 import { ValidationError, type InferType, type Schema } from 'yup';
 import { Failure } from './failure';
 
 const MAX_MESSAGE_CHARACTERS = 200;
 const MAX_NESTING = 10;
+/** The longest list that any route takes. Checked first, since yup converts a list before it counts it. */
+const MAX_MEMBERS = SYNC_BATCH_RECORDS;
 /** Keys that yup would take for its own workings, and then fail on without naming a field. */
 const RESERVED_KEYS = new Set([...Object.getOwnPropertyNames(Object.prototype), '__isYupRef']);
 
@@ -12,6 +15,9 @@ function refuse(field: string, message: string): never {
 
 function checkStructure(value: object, path: readonly string[]): void {
   if (path.length === MAX_NESTING) refuse('request', `The body is nested more than ${MAX_NESTING} deep.`);
+  if ((Array.isArray(value) ? value : Object.keys(value)).length > MAX_MEMBERS) {
+    refuse(path.join('.') || 'request', `A list or object has more than ${MAX_MEMBERS} members.`);
+  }
   for (const [key, inner] of Object.entries(value)) {
     if (RESERVED_KEYS.has(key)) refuse([...path, key].join('.'), `${key} cannot be the name of a field`);
     if (typeof inner === 'object' && inner !== null) checkStructure(inner, [...path, key]);

@@ -1,13 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
 import { buildApi, type HttpOptions } from './app';
 import { connectDatabase, migrateDatabase } from './db/connection';
 import { runJobs } from './jobs/runner';
 import { assembleServices, type ServerServices } from './services/assemble';
 import type { ServerContext } from './services/context';
 
-/** How long requests under way may take to finish once the server is told to stop. */
+/** How long requests and jobs under way may take to finish once the server is told to stop. */
 const DRAIN_MS = 15_000;
 const IDLE_SWEEP_MS = 50;
 
@@ -34,10 +35,8 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
 
   async function drain(): Promise<void> {
     const sweep = setInterval(() => http.closeIdleConnections(), IDLE_SWEEP_MS);
-    const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
     await once(http.close(), 'close');
     clearInterval(sweep);
-    clearTimeout(deadline);
   }
 
   try {
@@ -50,8 +49,10 @@ export async function launchServer(options: ServerOptions): Promise<RunningServe
       services,
       async stop() {
         stopping.abort();
-        await Promise.all([drain(), jobs]);
-        await db.$client.end();
+        const finished = Promise.all([drain(), jobs]).then(() => db.$client.end());
+        // A query that is stuck would hold the pool open for ever.
+        await Promise.race([finished, pause(DRAIN_MS, undefined, { ref: false })]);
+        http.closeAllConnections();
       },
     };
   } catch (error) {

@@ -53,8 +53,9 @@ export async function runJobs(services: ServerServices, signal: AbortSignal): Pr
   while (!signal.aborted) {
     try {
       const runner = await startRunner(services);
-      await Promise.race([runner.promise, told]);
-      if (signal.aborted) await runner.stop();
+      // When it gives up, its promise does not always settle.
+      await Promise.race([runner.promise, once(runner.events, 'pool:gracefulShutdown:complete'), told]);
+      await runner.stop();
     } catch (err) {
       services.log.error({ err }, 'job runner error');
     }
