@@ -27,6 +27,18 @@ test('a write runs once, outlasts the process, and goes with its database', asyn
   expect(handset.sqlite.files.size).toBe(0);
 });
 
+test.each([
+  ['Europe/Berlin', '2027-05-12T00:00:00Z', 120],
+  ['America/New_York', '2027-05-12T04:00:59.999Z', -240],
+  ['America/New_York', '2027-01-01T02:00:00Z', -300],
+  ['Asia/Kathmandu', '2027-05-31T20:00:00Z', 345],
+])('after a flight to %s with the app still running, the offset at %s is %d', (zone, instant, offset) => {
+  const { clock } = handset.adapter('phone-services').phoneServices();
+  handset.travelTo(zone);
+  jest.advanceTimersByTime(MINUTE_MS);
+  expect(clock.offsetAt(Date.parse(instant))).toBe(offset);
+});
+
 describe('positioning', () => {
   const LEEDS = { lat: 53.8, lon: -1.6 };
   let location, positioning;

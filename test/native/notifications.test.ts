@@ -84,8 +84,7 @@ describe('the reminder', () => {
     await service.scheduleDaily('20:00');
     expect(schedule).toHaveBeenCalledTimes(0);
 
-    const { systemClock } = jest.requireActual('@catkin/mobile/src/platform/system-clock');
-    jest.spyOn(systemClock, 'timezone').mockReturnValue('America/New_York');
+    handset.travelTo('America/New_York');
     await service.scheduleDaily('20:00');
     expect(schedule).toHaveBeenCalledTimes(1);
 

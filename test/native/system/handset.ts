@@ -67,6 +67,12 @@ export class Handset {
     keepingTheTime(() => jest.clearAllTimers());
   }
 
+  /** As in Hermes, `Date` stays in the zone that the process started in. */
+  travelTo(zone) {
+    const { systemClock } = jest.requireActual('@catkin/mobile/src/platform/system-clock');
+    jest.spyOn(systemClock, 'timezone').mockReturnValue(zone);
+  }
+
   /** One of the app's Expo adapters, in the current process. */
   adapter(name) {
     return jest.requireActual(`@catkin/mobile/src/platform/expo/${name}`);
