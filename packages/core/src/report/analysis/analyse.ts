@@ -8,7 +8,7 @@ import { isSameKind } from './suspects';
 
 const MIN_DAYS_WITH_ENTRY = 5;
 const SOME_PROBABILITY = 0.5;
-const STRONG_PROBABILITY = 0.9;
+const STRONG_PROBABILITY = 0.85;
 
 type Trigger = Pick<Verdict, 'factor' | 'direction' | 'evidence'>;
 

@@ -7,12 +7,16 @@ const CARRY_OVERS = [0.1, 0.4];
 /** A dose that varies by less than this share of a full reaction explains nothing. */
 const MIN_DOSE_RANGE = 0.3;
 const MIN_MEASURED_DAYS = 7;
+const COLDS_A_DAY = 5 / 365;
+/** A cold fades to half over these days, and ends. */
+const COLD_DAYS = 10;
+const DAYS_BETWEEN_ONSETS = 3;
 
-/** How strongly one kind of sufferer would have reacted on each day, against their usual at that place. */
+/** One way in which a cause could have acted: its strength on each day, where a full reaction is 1. */
 export interface Dose {
   byDay: number[];
-  /** The share of the suspect's sufferers who are of this kind. */
-  share: number;
+  /** Its weight before the diary is read. */
+  prior: number;
 }
 
 function lingering(doses: readonly number[], carryOver: number): number[] {
@@ -29,7 +33,7 @@ function variesEnough(doses: number[]): boolean {
 export function dosesOf(days: readonly LivedDay[], { factor, curves }: Suspect): Dose[] {
   const means = meansOf(days, factor);
   if (means.filter((mean) => mean !== null).length < MIN_MEASURED_DAYS) return [];
-  const share = 1 / (curves.length * CARRY_OVERS.length);
+  const prior = 1 / (curves.length * CARRY_OVERS.length);
   return curves
     .map((curve) =>
       centredByPlace(
@@ -38,5 +42,17 @@ export function dosesOf(days: readonly LivedDay[], { factor, curves }: Suspect):
       ),
     )
     .filter(variesEnough)
-    .flatMap((doses) => CARRY_OVERS.map((carryOver) => ({ byDay: lingering(doses, carryOver), share })));
+    .flatMap((doses) => CARRY_OVERS.map((carryOver) => ({ byDay: lingering(doses, carryOver), prior })));
+}
+
+/** A head cold, for each time at which one could have begun. */
+export function coldsDuring(days: readonly LivedDay[]): Dose[] {
+  const strengthAt = (age: number): number => (age >= 0 && age < COLD_DAYS ? 1 - age / (2 * COLD_DAYS) : 0);
+  return Array.from({ length: Math.ceil(days.length / DAYS_BETWEEN_ONSETS) }, (_, index) => {
+    const onset = (index - 1) * DAYS_BETWEEN_ONSETS;
+    return {
+      byDay: days.map((_day, day) => strengthAt(day - onset)),
+      prior: COLDS_A_DAY * DAYS_BETWEEN_ONSETS,
+    };
+  });
 }

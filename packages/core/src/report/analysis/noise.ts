@@ -13,7 +13,7 @@ export const NOISES: readonly Noise[] = [
   // Runs of two or three bad days.
   { persistence: 0.6, share: 0.4 },
   // A cold, something indoors, or a changing will to log.
-  { persistence: 0.87, share: 0.7 },
+  { persistence: 0.9, share: 0.7 },
 ];
 
 export interface Whitener {

@@ -2,8 +2,6 @@ import type { DiaryDay } from './timeline';
 
 /** Further than this from any entry, the diary was not being kept. */
 const SILENCE_REACH_DAYS = 7;
-/** Whoever makes an entry on this share of days merely forgot on the others. */
-const DAILY_HABIT_SHARE = 0.8;
 /** A day with no entry lies between a clear day (0) and a day with symptoms (1). */
 const SILENT_DAY_VALUE = 0.4;
 /** Its added variance, for each entry that the diary has to a silent day. */
@@ -17,13 +15,15 @@ export interface Observation {
   doubt: number;
 }
 
-/** The days with no entry that hint at having been good ones. */
+/**
+ * The days with no entry that hint at having been good ones. Before the first entry and after the last,
+ * a silence is believed for no longer than the longest between them.
+ */
 function tellingSilences(days: readonly DiaryDay[]): Set<number> {
   const entries = days.flatMap(({ severity }, day) => (severity === null ? [] : day));
-  const span = (entries.at(-1) ?? 0) - (entries[0] ?? 0) + 1;
-  if (entries.length >= DAILY_HABIT_SHARE * span) return new Set();
-  const isNearEntry = (day: number): boolean =>
-    entries.some((entry) => Math.abs(entry - day) <= SILENCE_REACH_DAYS);
+  const longest = Math.max(...entries.map((day, index) => day - (entries[index - 1] ?? day) - 1));
+  const reach = Math.min(longest, SILENCE_REACH_DAYS);
+  const isNearEntry = (day: number): boolean => entries.some((entry) => Math.abs(entry - day) <= reach);
   return new Set(days.flatMap(({ severity }, day) => (severity === null && isNearEntry(day) ? day : [])));
 }
 

@@ -3,7 +3,7 @@ import { NOISES, whitenerFor, type Noise } from './noise';
 import type { Observation } from './outcomes';
 
 /** What a full dose adds, in standard deviations of the noise; all equally likely. */
-const EFFECT_SIZES = [1, 2, 4];
+const EFFECT_SIZES = [1.5, 2.5, 4];
 const MIN_DEGREES_OF_FREEDOM = 3;
 /** A sum of squares under this is rounding error. */
 const NEGLIGIBLE = 1e-9;
@@ -53,7 +53,12 @@ function logLikelihoodRatio(signal: number, correlation: number): number {
 }
 
 /** Generalised least squares on the controls alone, with its restricted likelihood. */
-function fitUnder(noise: Noise, observations: readonly Observation[], controls: readonly Series[]) {
+function fitUnder(
+  noise: Noise,
+  observations: readonly Observation[],
+  controls: readonly Series[],
+  trust: number,
+) {
   const { whiten, logDeterminant } = whitenerFor(observations, noise);
   const { axes, logVolume } = orthonormalise(controls.map((control) => whiten(control)));
   const outcome: number[] = [];
@@ -72,18 +77,22 @@ function fitUnder(noise: Noise, observations: readonly Observation[], controls: 
     const spread = Math.sqrt(doseSquares / freedom);
     let total = 0;
     for (const size of EFFECT_SIZES)
-      total += Math.exp(freedom * logLikelihoodRatio(size * spread, correlation));
+      total += Math.exp(trust * freedom * logLikelihoodRatio(size * spread, correlation));
     return total / EFFECT_SIZES.length;
   };
   return { test, logLikelihood: -(logDeterminant + freedom * Math.log(outcomeSquares)) / 2 - logVolume };
 }
 
-/** Averages over the kinds of noise, by how well each fits. Null if the controls leave nothing to explain. */
+/**
+ * Averages over the kinds of noise, by how well each fits. Likelihood ratios are raised to the power of `trust`.
+ * Null if the controls leave nothing to explain.
+ */
 export function doseTestFor(
   observations: readonly Observation[],
   controls: readonly Series[],
+  trust: number = 1,
 ): DoseTest | null {
-  const fits = NOISES.flatMap((noise) => fitUnder(noise, observations, controls) ?? []);
+  const fits = NOISES.flatMap((noise) => fitUnder(noise, observations, controls, trust) ?? []);
   if (fits.length === 0) return null;
   const best = Math.max(...fits.map(({ logLikelihood }) => logLikelihood));
   const weighed = fits.map(({ test, logLikelihood }) => ({ test, weight: Math.exp(logLikelihood - best) }));

@@ -1,6 +1,6 @@
 import { sum } from 'simple-statistics';
-import { dosesOf } from './doses';
-import { evidenceFor, type Evidence } from './evidence';
+import { coldsDuring, dosesOf, type Dose } from './doses';
+import { scalesFor, type Evidence, type Scales } from './evidence';
 import { moveInStep, type LivedDay } from './lived-days';
 import { isSameKind, SUSPECTS, type Suspect } from './suspects';
 
@@ -24,14 +24,23 @@ export interface Support {
   rival: Backed | undefined;
 }
 
+interface Candidate {
+  suspect: Suspect;
+  doses: Dose[];
+}
+
 interface Explanation extends Evidence {
-  /** Posterior, against there being no trigger. */
+  suspect: Suspect;
+  /** Posterior, against nothing but noise. */
   odds: number;
 }
 
-function likeliestFirst(evidence: readonly Evidence[], baseOdds: number): Explanation[] {
-  return evidence
-    .map((each) => ({ ...each, odds: baseOdds * each.suspect.priorOdds * each.bayesFactor }))
+function likeliestFirst(candidates: readonly Candidate[], weigh: Scales, baseOdds: number): Explanation[] {
+  return candidates
+    .map(({ suspect, doses }) => {
+      const evidence = weigh(doses);
+      return { ...evidence, suspect, odds: baseOdds * suspect.priorOdds * evidence.bayesFactor };
+    })
     .sort((a, b) => b.odds - a.odds);
 }
 
@@ -48,13 +57,18 @@ export function supportIn(days: readonly LivedDay[]): Support | null {
   const candidates = SUSPECTS.map((suspect) => ({ suspect, doses: dosesOf(days, suspect) })).filter(
     ({ doses }) => doses.length > 0,
   );
-  const singles = likeliestFirst(evidenceFor(days, candidates), 1);
+  const weighAlone = scalesFor(days, []);
+  const singles = likeliestFirst(candidates, weighAlone, 1);
   const [leader, ...others] = singles;
   if (!leader) return null;
 
   const partners = candidates.filter(({ suspect }) => !isSameKind(suspect, leader.suspect));
-  const pairs = likeliestFirst(evidenceFor(days, partners, [leader.dose]), leader.odds * SECOND_TRIGGER_ODDS);
-  const allOdds = 1 + oddsOf(singles) + oddsOf(pairs);
+  const weighBesideLeader = scalesFor(days, [leader.dose]);
+  const pairs = likeliestFirst(partners, weighBesideLeader, leader.odds * SECOND_TRIGGER_ODDS);
+  // Anyone may have had a cold. It speaks for "no trigger" only as far as it explains the leader's own days.
+  const colds = coldsDuring(days);
+  const noTriggerOdds = (1 + weighAlone(colds).bayesFactor) / (1 + weighBesideLeader(colds).bayesFactor);
+  const allOdds = noTriggerOdds + oddsOf(singles) + oddsOf(pairs);
   const backedBy = ({ suspect }: Explanation, explanations: readonly Explanation[]): Backed => ({
     suspect,
     probability: oddsOf(explanations) / allOdds,
