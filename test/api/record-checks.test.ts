@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_NOTE_CHARACTERS } from '@catkin/core/diary/log';
+import { blankSnapshot } from '@catkin/core/diary/snapshot';
 import { SYMPTOM_TYPES } from '@catkin/core/diary/symptoms';
+import { putRecord } from '@catkin/core/sync/merge';
 import { SYNC_BATCH_RECORDS } from '@catkin/core/sync/records';
-import { sampleProfile } from '@catkin/dev/server/sample-records';
+import { BERLIN, sampleProfile } from '@catkin/dev/server/sample-records';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { edited, newLog, pullPage, pushStates, stateOf } from '../support/api-records';
 import { startTestApi } from '../support/test-api';
@@ -15,6 +17,8 @@ beforeAll(async () => {
 afterAll(() => api.stop());
 
 const logWith = (fields) => edited(newLog(), fields, 2e6);
+const blank = blankSnapshot(randomUUID(), BERLIN, '2027-05-11T08:30:00Z');
+const snapshotWith = (fields) => stateOf(putRecord('snapshot', { ...blank, ...fields }));
 
 async function roundTrip(records) {
   const { refused, cursorBefore } = await pushStates(user, records);
@@ -45,6 +49,11 @@ test.each([
   ['a six-digit year', 'data.localDate', logWith({ localDate: '+010000-01' })],
   ['an exact position', 'data.place.lat', logWith({ place: { name: 'Home', lat: 52.5163, lon: 13.4 } })],
   ['an unknown field', 'data', logWith({ mood: 'low' })],
+  ['a negative level', 'data.pm25', snapshotWith({ pm25: -1 })],
+  ['a level as text', 'data.pollen.grass', snapshotWith({ pollen: { ...blank.pollen, grass: '18' } })],
+  ['a missing level', 'data.mold', snapshotWith({ mold: undefined })],
+  ['an unknown species', 'data.pollen', snapshotWith({ pollen: { ...blank.pollen, hazel: 1 } })],
+  ['a snapshot without its pollen', 'data.pollen', snapshotWith({ pollen: undefined })],
   ['a name of spaces', 'data.name', stateOf(sampleProfile(randomUUID(), '   '))],
   ['an id that differs from its data', 'id', { ...newLog(), id: randomUUID() }],
   ['data on a deleted record', 'deletedAt', { ...newLog(), deletedAt: '2027-05-11T09:00:00Z' }],

@@ -21,7 +21,7 @@ export const OPEN_ROUTES = ['GET /health', 'POST /auth/signup', 'POST /auth/code
 export const ENDS_SESSION = ['POST /auth/logout', 'DELETE /me'];
 
 export const PRIVATE_NOTE = 'Wheezy after the night shift';
-export const POSITION = { lat: 52.5163, lon: 13.3777 };
+const POSITION = { lat: 52.5163, lon: 13.3777 };
 
 function recordOfEachKind(userId) {
   const log = newLog({ note: PRIVATE_NOTE });

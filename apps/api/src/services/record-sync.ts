@@ -2,7 +2,7 @@ import { checkRecord } from '@catkin/core/api/record-schemas';
 import { winningStates } from '@catkin/core/sync/merge';
 import { affectsAlerts, SYNC_BATCH_RECORDS } from '@catkin/core/sync/records';
 import type { SyncPage, SyncReceipt, SyncRecord, SyncRefusal } from '@catkin/core/sync/records';
-import { and, asc, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../db/connection';
 import { accounts, records } from '../db/schema';
 import { Failure } from '../failure';
@@ -24,12 +24,14 @@ function sortUpload(uploaded: readonly unknown[]): { valid: SyncRecord[]; refuse
   return { valid, refused };
 }
 
+const columnOf = (states: readonly SyncRecord[], key: 'id' | 'kind'): SQL =>
+  sql`unnest(${sql.param(states.map((state) => state[key]))}::text[])`;
+
 async function heldStates(db: Queries, userId: string, wanted: readonly SyncRecord[]): Promise<SyncRecord[]> {
   // The limit keeps this one index probe per record, whatever the planner believes of the user's size.
   const { rows } = await db.execute<{ state: SyncRecord }>(sql`
     select held.state
-    from unnest(${sql.param(wanted.map(({ id }) => id))}::text[], ${sql.param(wanted.map(({ kind }) => kind))}::text[])
-      as wanted (id, kind),
+    from rows from (${columnOf(wanted, 'id')}, ${columnOf(wanted, 'kind')}) as wanted (id, kind),
     lateral (
       select state from ${records} where id = wanted.id and kind = wanted.kind and user_id = ${userId} limit 1
     ) held`);
@@ -44,8 +46,10 @@ async function storeStates(
 ): Promise<void> {
   await db.execute(sql`
     insert into ${records} (user_id, kind, id, position, state)
-    select ${userId}, state ->> 'kind', state ->> 'id', ${after} + rank, state
-    from json_array_elements(${JSON.stringify(states)}::json) with ordinality as upload (state, rank)
+    select ${userId}, kind, id, ${after} + rank, state
+    from rows from (
+      ${columnOf(states, 'kind')}, ${columnOf(states, 'id')}, json_array_elements(${JSON.stringify(states)}::json)
+    ) with ordinality as upload (kind, id, state, rank)
     on conflict (id, kind, user_id) do update set position = excluded.position, state = excluded.state`);
   await db
     .update(accounts)

@@ -29,8 +29,22 @@ const oneOf = (values: readonly string[]): Schema => string().required().oneOf(v
 
 const label = typedText(200).required();
 const flag = boolean().required();
-const level = number().nullable().defined().min(0).max(Number.MAX_SAFE_INTEGER);
-const levels = (keys: readonly string[]): ObjectShape => Object.fromEntries(keys.map((key) => [key, level]));
+
+const isLevel = (value: unknown): boolean =>
+  value === null || (Number.isFinite(value) && (value as number) >= 0);
+
+/** Like `exactly`, with levels besides. One test checks them all, as a schema for each slows a first sync. */
+function withLevels(names: readonly string[], shape: ObjectShape = {}): Schema {
+  const known = new Set([...names, ...Object.keys(shape)]);
+  return object(shape)
+    .required()
+    .test('levels', (given: Record<string, unknown>, { path, createError }) => {
+      const bad = names.find((name) => !isLevel(given[name]));
+      if (bad) return createError({ path: `${path}.${bad}`, message: '${path} must be null, or 0 or more' });
+      const isExact = Object.keys(given).every((key) => known.has(key));
+      return isExact || createError({ message: '${path} has an unknown field' });
+    });
+}
 
 const ON_GRID = {
   name: 'grid',
@@ -61,15 +75,14 @@ const DATA_SCHEMAS: Record<RecordKind, Schema> = {
     envSnapshotId: uuidField.nullable(),
     entries: entriesField,
   }),
-  snapshot: exactly({
+  snapshot: withLevels([...POLLUTANTS, 'aqi', 'mold', 'dander', 'humidity'], {
     id: uuidField,
     locationId: label,
     ...cell,
     takenAt: instantField.required(),
-    ...levels([...POLLUTANTS, 'aqi', 'mold', 'dander', 'humidity']),
-    subIndexes: exactly(levels(POLLUTANTS)),
-    pollen: exactly(levels(POLLENS)),
-    tempC: level.min(-Number.MAX_SAFE_INTEGER),
+    subIndexes: withLevels(POLLUTANTS),
+    pollen: withLevels(POLLENS),
+    tempC: number().nullable().defined().min(Number.MIN_SAFE_INTEGER).max(Number.MAX_SAFE_INTEGER),
     pending: array(oneOf(FEED_PARTS)).required().max(FEED_PARTS.length),
     credit: label.nullable(),
   }),
