@@ -7,7 +7,7 @@ import { adviceForAlert } from '@catkin/core/advice/choice';
 import type { Alert, AlertLevel } from '@catkin/core/alerts/alert';
 import { DAY_MS, isoAt } from '@catkin/core/time/instants';
 import cors from 'cors';
-import express, { json, type Express, type Response } from 'express';
+import express, { json, type Express, type RequestHandler, type Response } from 'express';
 import type { PhoneCommand } from '../phone-commands';
 import type { Inbox } from './inbox';
 import type { LocalStore } from './local-store';
@@ -32,6 +32,10 @@ function sampleAlert(now: number): Alert {
   return { ...level, ...times, id: `injected_${now}`, placeName: BERLIN.name, advice };
 }
 
+/** A phone on the LAN may use the store's counter, but the inbox holds sign-in codes. */
+const onlyThisMachine: RequestHandler = ({ socket }, response, next) =>
+  socket.remoteAddress === '127.0.0.1' ? next() : void response.sendStatus(403);
+
 /** The control page, and the local store's counter for the app. */
 export function controlApp(
   services: ServerServices,
@@ -46,6 +50,9 @@ export function controlApp(
 
   return express()
     .use(cors({ origin: webOrigins }), json())
+    .post('/store/purchase', (_request, response) => void response.json(store.purchase()))
+    .get('/store/receipt', (_request, response) => void response.json(store.latestReceipt))
+    .use(onlyThisMachine)
     .get('/', (_request, response) =>
       response.sendFile('control.html', { root: fileURLToPath(new URL('.', import.meta.url)) }),
     )
@@ -73,8 +80,6 @@ export function controlApp(
       }
       response.end();
     })
-    .post('/store/purchase', (_request, response) => void response.json(store.purchase()))
-    .get('/store/receipt', (_request, response) => void response.json(store.latestReceipt))
     .post('/phone/reminder', (_request, response) => tellPhones({ kind: 'fireReminder' }, response))
     .post('/phone/alert', (_request, response) =>
       tellPhones({ kind: 'injectAlert', alert: sampleAlert(services.now()) }, response),

@@ -67,7 +67,7 @@ function climateAt(cell: Coordinates): Record<FeedPart, (at: number) => Values> 
       };
     },
     air(at) {
-      const haze = spell('haze', at, 2.2);
+      const haze = spell('haze', at, 1.4);
       const sun = warmth(at);
       const peakOf = (species: Pollen): number =>
         species === 'olive' && cell.lat < 44 ? SOUTHERN_OLIVE_GRAINS : PEAK_GRAINS[species];
@@ -81,8 +81,8 @@ function climateAt(cell: Coordinates): Record<FeedPart, (at: number) => Values> 
           mold: Math.round(400 + 22_000 * spell('mold', at, 3) ** 2),
           dander: Math.round(3.4 * spell('dander', at, 5)),
         }),
-        pm25: smog * (2.5 + 30 * haze ** 3) * (1.15 - 0.3 * sun),
-        pm10: smog * (6 + 34 * haze ** 3 + 26 * spell('dust', at, 1.3)),
+        pm25: smog * (2.5 + 32 * haze ** 2.5) * (1.15 - 0.3 * sun),
+        pm10: smog * (6 + 34 * haze ** 2.5 + 26 * spell('dust', at, 1.3)),
         ozone: (30 + 85 * sun) * (0.55 + 0.75 * spell('ozone', at, 2)),
         no2: (8 + 34 * spell('traffic', at, 1.2)) * (1.3 - 0.6 * sun),
         so2: smog * (1 + 4 * spell('industry', at, 1.4)),

@@ -7,7 +7,7 @@ import { scratchDatabase } from '../../support/test-api';
 import { Phone } from './phone';
 
 /** Below the range that the system hands out by itself. */
-const FIRST_PORT = Number(process.env.E2E_PORT ?? 23_100);
+const FIRST_PORT = 23_100;
 
 /** Runs like a real clock, from wherever a test last set it. */
 function runningClock(start) {
@@ -21,18 +21,22 @@ export const test = base.extend({
   /** The dev world in place of fixed records. */
   sampleWorld: [false, { option: true }],
 
+  appPort: ({ browserName: _ }, provide, { parallelIndex }) => provide(FIRST_PORT + 10 * parallelIndex),
+  urls: ({ appPort }, provide) =>
+    provide(
+      Object.fromEntries(
+        Object.entries(portsFrom(appPort)).map(([name, port]) => [name, `http://127.0.0.1:${port}`]),
+      ),
+    ),
+
   /** The real API on a database of its own, and the exported app. */
-  stack: async ({ startsAt, sampleWorld }, provide, { parallelIndex }) => {
-    const ports = portsFrom(FIRST_PORT + 10 * parallelIndex);
+  stack: async ({ startsAt, sampleWorld, appPort, urls }, provide) => {
     const clock = runningClock(startsAt);
     const feed = new FixedFeed();
     const database = await scratchDatabase();
-    const options = { databaseUrl: database.url, appPort: ports.app, now: clock.now, runsJobs: false };
+    const options = { databaseUrl: database.url, appPort, now: clock.now, runsJobs: false };
     const stack = await startDevStack(sampleWorld ? options : { ...options, provider: feed });
-    const stopSite = await serveWebExport(ports.app);
-    const urls = Object.fromEntries(
-      Object.entries(ports).map(([name, port]) => [name, `http://127.0.0.1:${port}`]),
-    );
+    const stopSite = await serveWebExport(appPort);
     const sql = async (text, values) => (await stack.services.db.$client.query(text, values)).rows;
     await provide({ ...stack, clock, feed, urls, sql });
     await Promise.all([stopSite(), stack.stop()]);

@@ -1,24 +1,15 @@
 import type { Profile } from '@catkin/core/account/account';
 import type { LogWithAir } from '@catkin/core/diary/log';
-import { usualSymptoms, type SymptomType } from '@catkin/core/diary/symptoms';
+import type { SymptomType } from '@catkin/core/diary/symptoms';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { findLog, latestLogs, readDiaryPage, type DiaryPage } from '../db/diary-queries';
-import { localKey, localQuery } from '../services/local-data';
+import { findLog, readDiaryPage, type DiaryPage } from '../db/diary-queries';
+import { localKey, localQuery, usualSymptomsQuery } from '../services/local-data';
 import { useAccount } from './use-account';
 
-const LOGS_THAT_SHAPE_CHIPS = 20;
-
-export function useUsualSymptoms({ id, hasAsthma }: Profile): SymptomType[] | undefined {
-  const query = localQuery(useAccount(), ['diary', 'usual', id, hasAsthma], async (sql) => {
-    const recent = await latestLogs(sql, id, LOGS_THAT_SHAPE_CHIPS);
-    return usualSymptoms(
-      recent.flatMap(({ entries }) => entries),
-      hasAsthma,
-    );
-  });
-  return useQuery(query).data;
+export function useUsualSymptoms(profile: Profile): SymptomType[] | undefined {
+  return useQuery(usualSymptomsQuery(useAccount(), profile)).data;
 }
 
 export function useLog(id: string): UseQueryResult<LogWithAir | null> {

@@ -85,7 +85,7 @@ export const airText = {
   allergens: 'Allergens',
   pollutants: 'Pollutants',
   weather: 'Weather',
-  aqi: 'US AQI',
+  aqi: 'Overall, US AQI',
   unavailable: {
     title: absenceText.down,
     online:

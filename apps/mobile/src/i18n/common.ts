@@ -10,6 +10,13 @@ export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+const LONG_NAME_CHARACTERS = 16;
+
+/** For titles and tags, where a long name gives way to its first part. */
+export function briefName(name: string): string {
+  return name.length > LONG_NAME_CHARACTERS ? name.split(/[\s-]/)[0] || name : name;
+}
+
 export const commonText = {
   back: 'Back',
   cancel: 'Cancel',

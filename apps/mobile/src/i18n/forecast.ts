@@ -3,7 +3,7 @@ import type { AirFactor } from '@catkin/core/air/factors';
 import type { BestDay, BestHours } from '@catkin/core/forecast/outdoors';
 import type { DayPeak, IndexKind } from '@catkin/core/forecast/outlook';
 import { agreeing, bandWord, factorPhrase, figure, indexName } from './air';
-import { capitalised } from './common';
+import { briefName, capitalised } from './common';
 import { dateText } from './dates';
 
 /** "very high" for pollen; for a pollutant, "an unhealthy level". */
@@ -41,7 +41,7 @@ export const todayText = {
   topAllergens: 'Top allergens, at today’s peak',
   topPollutants: 'Top pollutants, at today’s peak',
   noPollen: 'There is no pollen today.',
-  triggerOf: (name: string): string => `${name}’s trigger`,
+  triggerOf: (name: string): string => `${briefName(name)}’s trigger`,
   perCubicMetre: (value: number): string => `${figure(value)}/m³`,
   onAqi: (value: number): string => `AQI ${figure(value)}`,
   aqiAgainstHour: (aqi: number, pm25: number): string =>

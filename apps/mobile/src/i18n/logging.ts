@@ -1,6 +1,6 @@
 import { MAX_NOTE_CHARACTERS } from '@catkin/core/diary/log';
 import type { Severity, SymptomType } from '@catkin/core/diary/symptoms';
-import { commonText } from './common';
+import { briefName, commonText } from './common';
 import { severityWord, symptomName } from './symptoms';
 
 export const logText = {
@@ -61,7 +61,7 @@ export const urgentCareText = {
 
 export const historyText = {
   title: 'History',
-  report: (name: string): string => `${name}’s report`,
+  report: (name: string): string => `${briefName(name)}’s report`,
   reportHint: 'What in the air goes with the symptoms',
   empty: { title: 'No logs yet', body: 'Each log keeps the pollen, pollution and weather of its hour.' },
   unreadable: 'History could not be read',
@@ -76,7 +76,7 @@ export const historyText = {
 };
 
 export const logDetailText = {
-  title: (name: string): string => `${name}’s log`,
+  title: (name: string): string => `${briefName(name)}’s log`,
   editTitle: 'Edit log',
   gone: { title: 'This log is gone', body: 'It was deleted, here or on another phone.' },
   untitled: 'Log',

@@ -5,7 +5,7 @@ import type { ReportDay } from '@catkin/core/report/report';
 import type { LinkedSymptom } from '@catkin/core/report/symptom-counts';
 import type { ThresholdOffer } from '@catkin/core/report/threshold-offer';
 import { factorPhrase } from './air';
-import { counted, listed } from './common';
+import { briefName, counted, listed } from './common';
 import { dateText } from './dates';
 import { NO_CLEAR_TRIGGER, triggerPhrase } from './verdict';
 
@@ -27,8 +27,8 @@ function uncovered(factors: readonly AirFactor[], place: string): string {
 }
 
 export const unlockText = {
-  locked: (name: string): string => `A few more logs, and ${name}’s report is ready`,
-  ready: (name: string): string => `${name}’s report is ready`,
+  locked: (name: string): string => `A few more logs, and ${briefName(name)}’s report is ready`,
+  ready: (name: string): string => `${briefName(name)}’s report is ready`,
   logs: (count: number, { minLogs }: EligibilityRule): string =>
     `${Math.min(count, minLogs)} of ${minLogs} logs`,
   days: (count: number, { minDays }: EligibilityRule): string =>

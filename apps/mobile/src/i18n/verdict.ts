@@ -1,8 +1,8 @@
 import type { Units } from '@catkin/core/account/account';
 import type { Factor } from '@catkin/core/air/factors';
 import type { Culprit, Findings, Verdict } from '@catkin/core/report/analysis/findings';
-import { agreeing, factorPhrase, figure, measure, shortName } from './air';
-import { capitalised } from './common';
+import { agreeing, factorPhrase, measure, shortName } from './air';
+import { briefName, capitalised } from './common';
 
 const WEATHER_PHRASES: Partial<Record<Factor, Record<Verdict['direction'], string>>> = {
   tempC: { high: 'warm weather', low: 'cold air' },
@@ -20,7 +20,7 @@ export function triggerPhrase({ factor, direction }: Pick<Verdict, 'factor' | 'd
 
 /** "Birch: hard day for Mia" */
 export function hardDayPhrase(verdict: Verdict, name: string): string {
-  return `${capitalised(triggerPhrase(verdict)).replace(' pollen', '')}: hard day for ${name}`;
+  return `${capitalised(triggerPhrase(verdict)).replace(' pollen', '')}: hard day for ${briefName(name)}`;
 }
 
 export function gradePhrase(culprit: Culprit): string {
@@ -35,7 +35,7 @@ function comparison(verdict: Verdict, units: Units): string {
     return `Symptoms came on ${hardDays.loggedDays} of the ${hardDays.days} days that averaged ${beyond}, and on ${otherDays.loggedDays} of the other ${otherDays.days}.`;
   }
   const [hard, other] = [hardDays, otherDays].map(({ severity, knownDays }) =>
-    figure(severity / knownDays, 1),
+    (severity / knownDays).toFixed(1),
   );
   return `Severity averaged ${hard} on days ${beyond}, and ${other} on the others.`;
 }

@@ -9,7 +9,7 @@ import { newSelectionStore, type Selection } from '../store/selection-store';
 import type { AccountContext } from './account-context';
 import { AlertDelivery } from './alert-delivery';
 import { backendAt } from './backend';
-import { householdQuery, keepLocalQueriesFresh } from './local-data';
+import { householdQuery, keepLocalQueriesFresh, usualSymptomsQuery } from './local-data';
 import { Purchases } from './purchases';
 import { openQueryCache } from './query-cache';
 import { Upkeep } from './upkeep';
@@ -48,7 +48,9 @@ export async function openAccount(
     queries: cache.queries,
     call: backendAt(device.apiUrl, { token, onUnauthorized, onReachable }),
   };
-  await cache.queries.fetchQuery(householdQuery(context));
+  // What Today needs, so that it is drawn whole and once.
+  const { profiles } = await cache.queries.fetchQuery(householdQuery(context));
+  for (const profile of profiles) await cache.queries.prefetchQuery(usualSymptomsQuery(context, profile));
   const stopRefreshing = keepLocalQueriesFresh(context);
 
   const selection = newSelectionStore(memory.get('selection'));

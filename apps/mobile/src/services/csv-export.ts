@@ -16,7 +16,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** What a spreadsheet would run as a formula. */
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-export function logsAsCsv(profile: Profile, logs: readonly LogWithAir[], units: Units): string {
+function logsAsCsv(profile: Profile, logs: readonly LogWithAir[], units: Units): string {
   const { columns } = exportText;
   const fields = [
     ...columns.before,

@@ -1,8 +1,13 @@
+import type { Profile } from '@catkin/core/account/account';
+import { usualSymptoms, type SymptomType } from '@catkin/core/diary/symptoms';
 import type { QueryKey } from '@tanstack/react-query';
+import { latestLogs } from '../db/diary-queries';
 import { HOUSEHOLD_KINDS, readHousehold, type Household } from '../db/household-queries';
 import type { Sql } from '../db/local-database';
 import { readOutbox, type Outbox } from '../db/outbox-queries';
 import type { AccountContext } from './account-context';
+
+const LOGS_THAT_SHAPE_CHIPS = 20;
 
 type Topic = 'household' | 'diary' | 'outbox';
 
@@ -27,6 +32,19 @@ export function localQuery<Data>(
 
 export function householdQuery(context: AccountContext): LocalQuery<Household> & { gcTime: number } {
   return { ...localQuery(context, ['household'], readHousehold), gcTime: Infinity };
+}
+
+export function usualSymptomsQuery(
+  context: AccountContext,
+  { id, hasAsthma }: Profile,
+): LocalQuery<SymptomType[]> {
+  return localQuery(context, ['diary', 'usual', id, hasAsthma], async (sql) => {
+    const recent = await latestLogs(sql, id, LOGS_THAT_SHAPE_CHIPS);
+    return usualSymptoms(
+      recent.flatMap(({ entries }) => entries),
+      hasAsthma,
+    );
+  });
 }
 
 export function outboxQuery(context: AccountContext): LocalQuery<Outbox> {

@@ -9,6 +9,8 @@ interface Overlays {
   toast: ToastMessage | null;
   isQuickLogOpen: boolean;
   isUrgentCareOpen: boolean;
+  /** While a screen has a dialog up, those two wait: iOS shows one modal at a time. */
+  openDialogs: number;
 }
 
 /** What lies over the screens, and can be raised from any of them. */
@@ -16,6 +18,7 @@ export const useOverlays = create<Overlays>(() => ({
   toast: null,
   isQuickLogOpen: false,
   isUrgentCareOpen: false,
+  openDialogs: 0,
 }));
 
 export function announce(text: string, undo?: ToastMessage['undo']): void {
@@ -24,4 +27,12 @@ export function announce(text: string, undo?: ToastMessage['undo']): void {
 
 export function openQuickLog(): void {
   useOverlays.setState({ isQuickLogOpen: true, toast: null });
+}
+
+/** Returns the way to let them through again. */
+export function holdOverlaysBack(): () => void {
+  const count = (change: number): void =>
+    useOverlays.setState(({ openDialogs }) => ({ openDialogs: openDialogs + change }));
+  count(1);
+  return () => count(-1);
 }

@@ -67,3 +67,8 @@ export function rankAllergens(levels: Levels<Allergen>): BandedLevel<Allergen>[]
 export function rankPollutants(subIndexes: Levels<Pollutant>): BandedLevel<Pollutant>[] {
   return worstFirst(POLLUTANTS, subIndexes, (_, subIndex) => aqiBand(subIndex));
 }
+
+/** The ranked factors, then those that have no value. */
+export function rankedFirst<Key>(ranked: readonly BandedLevel<Key>[], all: readonly Key[]): Key[] {
+  return [...new Set([...ranked.map(({ factor }) => factor), ...all])];
+}

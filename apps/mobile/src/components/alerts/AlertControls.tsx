@@ -70,6 +70,7 @@ export function AlertControls(): ReactElement {
       <PlainRow>
         <Words variant="strong">{text.threshold}</Words>
         <Segmented
+          fill
           label={text.threshold}
           options={THRESHOLDS}
           value={threshold}

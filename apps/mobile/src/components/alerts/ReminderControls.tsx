@@ -8,8 +8,9 @@ import { logText } from '../../i18n/logging';
 import { changeReminder } from '../../services/reminders';
 import { announce } from '../../store/overlay-store';
 import { Button } from '../kit/Button';
-import { Problem, TimeInput } from '../kit/Field';
+import { TimeInput } from '../kit/Field';
 import { Column, Row } from '../kit/Layout';
+import { Problem } from '../kit/Message';
 import { PlainRow, RowGroup, SwitchRow } from '../kit/Rows';
 import { perform } from '../kit/Tappable';
 

@@ -1,4 +1,4 @@
-import { rankAllergens, rankPollutants } from '@catkin/core/air/bands';
+import { rankAllergens, rankedFirst, rankPollutants } from '@catkin/core/air/bands';
 import { ALLERGENS, POLLUTANTS } from '@catkin/core/air/factors';
 import type { DailyForecast } from '@catkin/core/forecast/forecast';
 import { bestHoursOutside } from '@catkin/core/forecast/outdoors';
@@ -16,11 +16,6 @@ import { FactorRow } from './FactorRow';
 import { HourBars } from './HourBars';
 
 const KINDS: readonly IndexKind[] = ['pollen', 'pollution'];
-
-/** The ranked factors, then those that have no value. */
-export function rankedFirst<Key>(ranked: readonly { factor: Key }[], all: readonly Key[]): Key[] {
-  return [...new Set([...ranked.map(({ factor }) => factor), ...all])];
-}
 
 export function DayDetail({ day, outlook }: { day: DailyForecast; outlook: Outlook }): ReactElement {
   const [kind, setKind] = useState(peakOfDay(day, outlook.thisHour)?.kind ?? 'pollen');

@@ -4,10 +4,10 @@ import { CAUTION_BAND } from '@catkin/core/forecast/outdoors';
 import type { Absence } from '@catkin/core/forecast/outlook';
 import { useState, type ReactElement } from 'react';
 import { GAP } from '../../constants/spacing';
-import { factorName, figure } from '../../i18n/air';
+import { factorName } from '../../i18n/air';
 import { AFFECTS_FROM_GRAINS, factorNote } from '../../i18n/factor-notes';
 import { forecastText } from '../../i18n/forecast';
-import { Row } from '../kit/Layout';
+import { LevelLine } from '../kit/LevelLine';
 import { LevelTag } from '../kit/LevelTag';
 import { Tappable } from '../kit/Tappable';
 import { Words } from '../kit/Words';
@@ -34,15 +34,11 @@ export function FactorRow({ factor, level, shown = level, absence }: FactorRowPr
       onPress={() => setIsOpen(!isOpen)}
       style={{ paddingVertical: GAP.xs, gap: GAP.xs }}
     >
-      <Row gap="xs" wrap spread>
-        <Words>{factorName[factor]}</Words>
-        <Row style={{ marginStart: 'auto', flexShrink: 1 }}>
-          {shown !== null && <Words variant="small">{figure(shown)}</Words>}
-          {(band !== null || shown === null) && (
-            <LevelTag kind={isPollutant(factor) ? 'pollution' : 'pollen'} band={band} absence={absence} />
-          )}
-        </Row>
-      </Row>
+      <LevelLine name={factorName[factor]} value={shown}>
+        {(band !== null || shown === null) && (
+          <LevelTag kind={isPollutant(factor) ? 'pollution' : 'pollen'} band={band} absence={absence} />
+        )}
+      </LevelLine>
       {isUnderrated && !isOpen && <Words variant="small">{forecastText.affects(factor)}</Words>}
       {isOpen && <Words variant="small">{factorNote[factor]}</Words>}
     </Tappable>

@@ -1,47 +1,59 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { GAP, RADIUS } from '../../constants/spacing';
 import { paletteStyles } from '../../hooks/use-palette';
 import { commonText } from '../../i18n/common';
+import { holdOverlaysBack } from '../../store/overlay-store';
 import { Button } from './Button';
-import { Problem } from './Field';
+import { Problem } from './Message';
 import type { Action } from './Tappable';
 import { Words } from './Words';
 
 interface DialogProps {
   title: string;
   onClose(): void;
-  /** The closing button's label; null when the content brings its own. */
-  closeLabel?: string | null;
+  closeLabel?: string;
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. */
-export function Dialog({
+/** A dialog that a stray tap beside it does not close. */
+export function FirmDialog({
   title,
   onClose,
   closeLabel = commonText.cancel,
+  backdrop,
   children,
-}: DialogProps): ReactElement {
+}: DialogProps & { backdrop?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <SafeAreaView style={styles.scrim}>
-        {closeLabel ? (
-          <Pressable onPress={onClose} style={StyleSheet.absoluteFill} aria-hidden tabIndex={-1} />
-        ) : null}
+        {backdrop}
         <View style={styles.box}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.content}>
             <Words variant="heading" level={1}>
               {title}
             </Words>
             {children}
-            {closeLabel ? <Button kind="secondary" label={closeLabel} onPress={onClose} /> : null}
           </ScrollView>
+          <Button kind="secondary" label={closeLabel} onPress={onClose} />
         </View>
       </SafeAreaView>
     </Modal>
+  );
+}
+
+/** Open for as long as it is mounted. */
+export function Dialog(dialog: DialogProps): ReactElement {
+  useEffect(() => holdOverlaysBack(), []);
+  return (
+    <FirmDialog
+      {...dialog}
+      backdrop={
+        <Pressable onPress={dialog.onClose} style={StyleSheet.absoluteFill} aria-hidden tabIndex={-1} />
+      }
+    />
   );
 }
 
@@ -74,11 +86,14 @@ const useStyles = paletteStyles((palette) => ({
   box: {
     width: '100%',
     maxWidth: 400,
+    padding: GAP.xl,
+    gap: GAP.md,
     maxHeight: '100%',
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.page,
   },
-  content: { padding: GAP.xl, gap: GAP.md },
+  scroller: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  content: { gap: GAP.md },
 }));

@@ -6,6 +6,7 @@ import { FONT } from '../../constants/type-scale';
 import { paletteStyles, usePalette } from '../../hooks/use-palette';
 import { commonText } from '../../i18n/common';
 import { Column } from './Layout';
+import { Problem } from './Message';
 import { Words } from './Words';
 
 /** The count shows from this share of the limit on. */
@@ -19,14 +20,6 @@ interface FieldProps extends TextInputProps {
   error?: string;
   /** In characters. Text past it is kept and refused, never cut off. */
   limit?: number;
-}
-
-export function Problem({ text }: { text: string | null | undefined }): ReactElement | null {
-  return text ? (
-    <Words variant="small" ink="danger" role="alert">
-      {text}
-    </Words>
-  ) : null;
 }
 
 export function Field({

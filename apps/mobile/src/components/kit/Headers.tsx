@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { MIN_TAP_PT } from '../../constants/spacing';
 import { commonText } from '../../i18n/common';
 import { GlyphButton } from './GlyphButton';
@@ -18,12 +18,15 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Only its controls take taps, so the tap target of a line below it can reach up under the title. */
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
   return (
     <Row gap="md" style={styles.header}>
-      <Words variant="title" level={1} maxFontSizeMultiplier={1.3} style={styles.title}>
-        {title}
-      </Words>
+      <View style={styles.title}>
+        <Words variant="title" level={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Words>
+      </View>
       <Row gap="xs" fill style={styles.controls}>
         {children}
       </Row>
@@ -31,14 +34,20 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
   );
 }
 
-export function BackHeader({
-  title,
-  onBack = goBack,
-  children,
-}: HeaderProps & { onBack?: () => void }): ReactElement {
+/** `onBack` is for a step within a screen, which the router knows nothing of. */
+export function BackHeader({ title, onBack, children }: HeaderProps & { onBack?: () => void }): ReactElement {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return undefined;
+    const presses = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => presses.remove();
+  }, [onBack]);
+
   return (
     <Row gap="xs">
-      <GlyphButton icon="chevron-back" label={commonText.back} onPress={onBack} edge="start" />
+      <GlyphButton icon="chevron-back" label={commonText.back} onPress={onBack ?? goBack} edge="start" />
       <Words variant="heading" level={1} numberOfLines={2} maxFontSizeMultiplier={1.4} fill>
         {title}
       </Words>
@@ -48,7 +57,7 @@ export function BackHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TAP_PT },
-  title: { flexShrink: 0 },
-  controls: { justifyContent: 'flex-end' },
+  header: { minHeight: MIN_TAP_PT, zIndex: 1, pointerEvents: 'box-none' },
+  title: { pointerEvents: 'none' },
+  controls: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

@@ -9,6 +9,8 @@ interface SegmentedProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value;
+  /** Spreads the options over the whole width. */
+  fill?: boolean;
   nameOf(option: NoInfer<Value>): string;
   onChange(option: NoInfer<Value>): unknown;
 }
@@ -19,6 +21,7 @@ export function Segmented<Value extends string | number>({
   value,
   nameOf,
   onChange,
+  fill,
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -29,7 +32,7 @@ export function Segmented<Value extends string | number>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.chosen]}
+          style={[styles.segment, fill && styles.fill, option === value && styles.chosen]}
         >
           <Words variant={option === value ? 'label' : 'small'} ink="text" centred>
             {nameOf(option)}
@@ -48,12 +51,12 @@ const useStyles = paletteStyles((palette) => ({
     maxWidth: '100%',
   },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: GAP.sm,
     borderRadius: RADIUS.control,
     borderWidth: 3,
     borderColor: palette.hairline,
   },
+  fill: { flexGrow: 1 },
   chosen: { backgroundColor: palette.card },
 }));

@@ -6,7 +6,7 @@ import { QuickLogSheet } from './QuickLogSheet';
 
 /** Mounts the sheet only while it is open. A sheet closed over a typed note reopens as it was, for that person. */
 export function QuickLog(): ReactElement | null {
-  const isOpen = useOverlays(({ isQuickLogOpen }) => isQuickLogOpen);
+  const isOpen = useOverlays(({ isQuickLogOpen, openDialogs }) => isQuickLogOpen && openDialogs === 0);
   const profile = useSelectedProfile();
   const [unsaved, setUnsaved] = useState<Partial<Record<string, LogFormValues>>>({});
   if (!isOpen) return null;

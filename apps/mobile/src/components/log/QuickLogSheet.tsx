@@ -55,6 +55,7 @@ export function QuickLogSheet({ initial, onClose }: QuickLogSheetProps): ReactEl
     <ActionSheet
       ref={sheet}
       gestureEnabled
+      backdropProps={{ accessible: false }}
       defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}

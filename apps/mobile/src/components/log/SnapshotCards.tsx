@@ -1,17 +1,17 @@
-import { aqiBand, rankAllergens, rankPollutants } from '@catkin/core/air/bands';
+import { aqiBand, rankAllergens, rankedFirst, rankPollutants } from '@catkin/core/air/bands';
 import { ALLERGENS, levelsOf, POLLUTANTS } from '@catkin/core/air/factors';
 import { readingOf, type EnvSnapshot } from '@catkin/core/air/readings';
 import type { ReactElement } from 'react';
-import { MIN_TAP_PT } from '../../constants/spacing';
 import { useFamily } from '../../hooks/use-family';
-import { absenceText, airText, factorName, figure, measure, unitOf } from '../../i18n/air';
+import { absenceText, airText, factorName, measure, unitOf } from '../../i18n/air';
 import { logDetailText } from '../../i18n/logging';
-import { rankedFirst } from '../forecast/DayDetail';
 import { FactorRow } from '../forecast/FactorRow';
 import { Card } from '../kit/Card';
 import { GlyphLine } from '../kit/GlyphLine';
 import { Row } from '../kit/Layout';
+import { LevelLine } from '../kit/LevelLine';
 import { LevelTag } from '../kit/LevelTag';
+import { PlainRow } from '../kit/Rows';
 import { Words } from '../kit/Words';
 
 function StillToCome({ title }: { title: string }): ReactElement {
@@ -60,13 +60,11 @@ function AirCards({ snapshot }: { snapshot: EnvSnapshot }): ReactElement {
             absence="noSource"
           />
         ))}
-        <Row style={{ minHeight: MIN_TAP_PT }}>
-          <Words variant="strong" fill>
-            {airText.aqi}
-          </Words>
-          {snapshot.aqi !== null && <Words variant="small">{figure(snapshot.aqi)}</Words>}
-          <LevelTag kind="pollution" band={aqiBand(snapshot.aqi)} />
-        </Row>
+        <PlainRow>
+          <LevelLine name={airText.aqi} value={snapshot.aqi}>
+            <LevelTag kind="pollution" band={aqiBand(snapshot.aqi)} />
+          </LevelLine>
+        </PlainRow>
       </Card>
       <Words variant="small">{logDetailText.bandsLag}</Words>
     </>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { urgentCareText } from '../../i18n/logging';
 import { useOverlays } from '../../store/overlay-store';
-import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
-import { Dialog } from '../kit/Dialog';
+import { FirmDialog } from '../kit/Dialog';
 import { Row } from '../kit/Layout';
 import { Words } from '../kit/Words';
 
@@ -11,10 +10,13 @@ const dismiss = (): void => useOverlays.setState({ isUrgentCareOpen: false });
 
 /** Follows a log of severe wheeze or breathlessness. It waits for the sheet to go: iOS shows one modal at a time. */
 export function UrgentCare(): ReactElement | null {
-  const isShown = useOverlays(({ isUrgentCareOpen, isQuickLogOpen }) => isUrgentCareOpen && !isQuickLogOpen);
+  const isShown = useOverlays(
+    ({ isUrgentCareOpen, isQuickLogOpen, openDialogs }) =>
+      isUrgentCareOpen && !isQuickLogOpen && openDialogs === 0,
+  );
   if (!isShown) return null;
   return (
-    <Dialog title={urgentCareText.title} closeLabel={null} onClose={dismiss}>
+    <FirmDialog title={urgentCareText.title} closeLabel={urgentCareText.dismiss} onClose={dismiss}>
       <Card>
         <Words variant="strong" ink="danger">
           {urgentCareText.lead}
@@ -28,7 +30,6 @@ export function UrgentCare(): ReactElement | null {
       </Card>
       <Words>{urgentCareText.meanwhile}</Words>
       <Words variant="small">{urgentCareText.source}</Words>
-      <Button label={urgentCareText.dismiss} onPress={dismiss} />
-    </Dialog>
+    </FirmDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { momentOn, shiftDate, timeOfMoment } from '@catkin/core/time/local-time';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from '../../constants/spacing';
+import { GAP, RADIUS } from '../../constants/spacing';
 import { useAccount } from '../../hooks/use-account';
 import type { LogForm } from '../../hooks/use-log-form';
 import { useLocalDate } from '../../hooks/use-now';
@@ -34,18 +34,8 @@ export function WhenFields({ form, placeName }: { form: LogForm; placeName: stri
 
   return (
     <Column gap="none">
-      <Row wrap spread gap="none">
-        <GlyphLine small icon={when ? 'location-outline' : 'time-outline'}>
-          {when ? placeName : `${standing} · ${placeName}`}
-        </GlyphLine>
-        <Button
-          kind="link"
-          label={when ? (original ? logText.keepTime : logText.useNow) : logText.changeTime}
-          onPress={toggle}
-        />
-      </Row>
       {when && (
-        <Row wrap>
+        <Row wrap style={styles.fields}>
           <Row gap="none" role="group" aria-label={logText.day} style={styles.day}>
             <GlyphButton
               icon="chevron-back"
@@ -71,11 +61,22 @@ export function WhenFields({ form, placeName }: { form: LogForm; placeName: stri
           </View>
         </Row>
       )}
+      <Row wrap spread gap="none">
+        <GlyphLine small icon={when ? 'location-outline' : 'time-outline'}>
+          {when ? placeName : `${standing} · ${placeName}`}
+        </GlyphLine>
+        <Button
+          kind="link"
+          label={when ? (original ? logText.keepTime : logText.useNow) : logText.changeTime}
+          onPress={toggle}
+        />
+      </Row>
     </Column>
   );
 }
 
 const useStyles = paletteStyles((palette) => ({
+  fields: { marginTop: GAP.xs },
   day: {
     flexGrow: 4,
     flexBasis: 176,

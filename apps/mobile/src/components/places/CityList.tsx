@@ -1,7 +1,7 @@
 import { isFeedDataUsable } from '@catkin/core/forecast/outlook';
 import type { CityToday } from '@catkin/core/place/location';
 import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { GAP } from '../../constants/spacing';
 import { useCityMatches } from '../../hooks/use-cities';
 import { useMinute } from '../../hooks/use-now';
@@ -54,6 +54,7 @@ const Matches = memo(function Matches({
       initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={[pageStyles.content, styles.list]}
       ListEmptyComponent={reply ? <Notice icon="search" {...placeText.noMatch} /> : waiting}
       ListHeaderComponent={

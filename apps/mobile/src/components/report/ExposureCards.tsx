@@ -8,6 +8,7 @@ import { figure, measure, shortName } from '../../i18n/air';
 import { reportText } from '../../i18n/report';
 import { Card } from '../kit/Card';
 import { Column, Row } from '../kit/Layout';
+import { LevelLine } from '../kit/LevelLine';
 import { LevelTag } from '../kit/LevelTag';
 import { Words } from '../kit/Words';
 import { Legend } from './Legend';
@@ -24,11 +25,9 @@ export function ExposureCards({ exposure }: { exposure: readonly Exposure[] }): 
       <Card title={reportText.pollutants}>
         <Words variant="small">{exposure.length > 0 ? reportText.pollutantsBy : reportText.noExposure}</Words>
         {exposure.map(({ factor, subIndex }) => (
-          <Row key={factor} accessible wrap>
-            <Words style={styles.name}>{shortName(factor)}</Words>
-            {subIndex !== null && <Words variant="small">{figure(subIndex)}</Words>}
+          <LevelLine key={factor} name={shortName(factor)} value={subIndex}>
             <LevelTag kind="pollution" band={aqiBand(subIndex)} />
-          </Row>
+          </LevelLine>
         ))}
       </Card>
       {compared.length > 0 && (
@@ -64,6 +63,5 @@ export function ExposureCards({ exposure }: { exposure: readonly Exposure[] }): 
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1 },
   bar: { height: 7, minWidth: 7, borderRadius: RADIUS.round },
 });

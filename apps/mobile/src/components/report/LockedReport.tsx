@@ -17,6 +17,7 @@ import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { GlyphLine } from '../kit/GlyphLine';
 import { Column } from '../kit/Layout';
+import { Outcome } from '../kit/Message';
 import { Meter } from '../kit/Meter';
 import { Placeholder } from '../kit/Placeholder';
 import { Words } from '../kit/Words';
@@ -68,20 +69,11 @@ function Purchase(): ReactElement {
       </Words>
     );
   // Paid for already, so there is nothing to press.
-  if (openPurchase && openPurchase !== 'begun')
-    return (
-      <Words role="status" centred>
-        {purchaseText.outcomes.unverified}
-      </Words>
-    );
+  if (openPurchase && openPurchase !== 'begun') return <Outcome text={purchaseText.outcomes.unverified} />;
   if (!product && !isError) return <Placeholder heights={[56]} />;
   return (
     <Column>
-      {outcome && (
-        <Words role="status" centred>
-          {purchaseText.outcomes[outcome]}
-        </Words>
-      )}
+      {outcome && <Outcome text={purchaseText.outcomes[outcome]} />}
       {product ? (
         <Button
           label={purchaseText.buy(product.price, product.period)}

@@ -55,6 +55,7 @@ export function SettingsList(): ReactElement {
         />
         <PlainRow>
           <Segmented
+            fill
             label={settingsText.units}
             options={UNIT_SYSTEMS}
             value={units}

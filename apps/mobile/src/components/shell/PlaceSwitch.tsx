@@ -69,6 +69,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     marginTop: -GAP.xl,
     marginBottom: -GAP.sm,
-    zIndex: -1,
   },
 });

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GAP } from '../../constants/spacing';
 import { paletteStyles } from '../../hooks/use-palette';
 import { commonText } from '../../i18n/common';
@@ -15,6 +15,9 @@ const TABS = [
   { route: 'history', label: commonText.tabs.history, icon: 'time' },
 ] as const;
 
+/** iOS has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
@@ -25,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Tappable
             key={route}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isCurrent}
             onPress={() => navigation.navigate(route)}
             style={styles.tab}

@@ -1,6 +1,7 @@
 import { adviceForDay } from '@catkin/core/advice/choice';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAccount } from '../../hooks/use-account';
 import { useAdviceLibrary } from '../../hooks/use-advice';
 import { useFamily, useSelectedProfile, useViewedPlace } from '../../hooks/use-family';
@@ -24,6 +25,9 @@ import { WithOutlook } from '../shell/WithOutlook';
 import { AdviceCard } from './AdviceCard';
 import { AirNowCard } from './AirNowCard';
 import { OneTapChips } from './OneTapChips';
+
+/** With less, the chips come first, so that logging stays one tap and no scroll. */
+const ROOM_FOR_CARD_AND_CHIPS_PT = 720;
 
 function AwayFromHome(): ReactElement {
   const { selection } = useAccount();
@@ -50,6 +54,8 @@ export function Today(): ReactElement {
   const state = useOutlook(place);
   const trigger = usePersonalTrigger(profile);
   const library = useAdviceLibrary();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < ROOM_FOR_CARD_AND_CHIPS_PT;
   const today = state.outlook?.today;
   const advice =
     today &&
@@ -60,6 +66,7 @@ export function Today(): ReactElement {
     return state.refresh();
   }
 
+  const chips = <OneTapChips key={profile.id} profile={profile} />;
   const header = (
     <>
       <TabHeader title={todayText.title}>
@@ -81,11 +88,12 @@ export function Today(): ReactElement {
       footer={<Button icon="add" label={logText.title} onPress={openQuickLog} />}
       onRefresh={refresh}
     >
+      {isShort && chips}
       {!isHome && <AwayFromHome />}
       <WithOutlook state={state} placeholder={[350]}>
         {(outlook) => <AirNowCard outlook={outlook} trigger={trigger} onRetry={refresh} />}
       </WithOutlook>
-      <OneTapChips key={profile.id} profile={profile} />
+      {!isShort && chips}
       <TodaysAlerts />
       {advice && <AdviceCard advice={advice} />}
     </Page>

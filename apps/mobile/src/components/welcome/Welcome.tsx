@@ -14,6 +14,7 @@ import { CatkinMark } from '../kit/CatkinMark';
 import { Field } from '../kit/Field';
 import { GlyphLine } from '../kit/GlyphLine';
 import { Column } from '../kit/Layout';
+import { Outcome } from '../kit/Message';
 import { Page } from '../kit/Page';
 import { Words } from '../kit/Words';
 import { CodeEntry, type CodeRequest } from './CodeEntry';
@@ -53,7 +54,7 @@ export function Welcome({ reason, email = '' }: { reason?: SignOutReason; email?
         </Column>
         {notice ? (
           <Card tinted>
-            <Words role="status">{notice}</Words>
+            <Outcome text={notice} />
           </Card>
         ) : (
           <Column gap="md">
