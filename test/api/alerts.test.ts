@@ -120,7 +120,7 @@ test('one forecast serves everyone in a cell, each by their own settings', async
   expect(await afterRunWith(onDate(TOMORROW, { grass: 300 }))).toHaveLength(1);
   const raised = await Promise.all(others.map((other) => storedAlerts(api, other)));
   expect(raised.map(({ length }) => length)).toEqual([1, 0, 0]);
-  expect(api.feed.calls.filter(({ part }) => part === 'air')).toHaveLength(1);
+  expect(api.feed.calls).toMatchObject([{ part: 'air' }]);
 });
 
 test.each([

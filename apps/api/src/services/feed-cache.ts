@@ -98,21 +98,21 @@ export class FeedCache {
 
   async read(request: FeedRequest): Promise<CachedParts> {
     const [air, weather] = await Promise.all([
-      this.readOnce('air', request),
-      this.readOnce('weather', request),
+      this.readPart('air', request),
+      this.readPart('weather', request),
     ]);
     return { air, weather };
   }
 
-  private readOnce(part: FeedPart, request: FeedRequest): Promise<CachedDays> {
+  readPart(part: FeedPart, request: FeedRequest): Promise<CachedDays> {
     let isOwn = false;
     return this.shared(['read', part, request.cell, request.span, Boolean(request.userId)], () => {
       isOwn = true;
-      return this.readPart(part, request);
+      return this.load(part, request);
     }).catch((error: unknown) => {
       if (isOwn || !(error instanceof Failure)) throw error;
       // It was another asker's allowance that ran out.
-      return this.readOnce(part, request);
+      return this.readPart(part, request);
     });
   }
 
@@ -126,7 +126,7 @@ export class FeedCache {
     return this.underWay.get(key) as Promise<Result>;
   }
 
-  private async readPart(part: FeedPart, { cell, span, expected, userId }: FeedRequest): Promise<CachedDays> {
+  private async load(part: FeedPart, { cell, span, expected, userId }: FeedRequest): Promise<CachedDays> {
     const { db, now } = this.context;
     const stored = await db
       .select({ date: feedDays.date, hours: feedDays.hours, fetchedAt: feedDays.fetchedAt })

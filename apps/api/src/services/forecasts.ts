@@ -15,8 +15,13 @@ import {
   type CachedDays,
   type CachedParts,
   type FeedCache,
+  type FeedRequest,
 } from './feed-cache';
 import { todayAt, zoneAt } from './zones';
+
+function liveRequest(cell: Coordinates, now: number, userId?: string): FeedRequest {
+  return { cell, span: liveSpan(now), expected: [hourStart(now)], userId };
+}
 
 /** A part is as old as the oldest of its coming days. Null when it lacks this very hour. */
 function fetchedAtOf(days: CachedDays, now: number): string | null {
@@ -34,19 +39,15 @@ export class Forecasts {
   /** Null when both parts of the feed are down, with nothing cached. */
   async at(cell: Coordinates, userId?: string): Promise<Forecast | null> {
     const now = this.context.now();
-    return this.assemble(cell, await this.read(cell, now, userId), now);
+    return this.assemble(cell, await this.feed.read(liveRequest(cell, now, userId)), now);
   }
 
-  /** A forecast fit to decide on: null unless the air feed is up, or was within the hour. */
+  /** A forecast of the air alone, fit to decide on: null unless its feed is up, or was within the hour. */
   async withCurrentAir(cell: Coordinates, userId?: string): Promise<Forecast | null> {
     const now = this.context.now();
-    const parts = await this.read(cell, now, userId);
-    const isCurrent = hourIn(parts.air, hourStart(now)) && !parts.air.get(utcDate(now))?.stale;
-    return isCurrent ? this.assemble(cell, parts, now) : null;
-  }
-
-  private read(cell: Coordinates, now: number, userId?: string): Promise<CachedParts> {
-    return this.feed.read({ cell, span: liveSpan(now), expected: [hourStart(now)], userId });
+    const air = await this.feed.readPart('air', liveRequest(cell, now, userId));
+    const isCurrent = !air.get(utcDate(now))?.stale;
+    return isCurrent ? this.assemble(cell, { air, weather: new Map() }, now) : null;
   }
 
   private assemble(cell: Coordinates, parts: CachedParts, now: number): Forecast | null {
