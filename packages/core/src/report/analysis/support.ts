@@ -4,6 +4,8 @@ import { scalesFor, type Evidence, type Scales } from './evidence';
 import { moveInStep, type LivedDay } from './lived-days';
 import { isSameKind, SUSPECTS, type Suspect } from './suspects';
 
+/** The prior odds of any trigger at all stop here, so that busier air does not mean more false alarms. */
+const MOST_TRIGGER_ODDS = 0.75;
 /** A suspect's prior odds as a second trigger, against those as the only one. */
 const SECOND_TRIGGER_ODDS = 0.5;
 /** A Bayes factor under this does not tell two suspects apart. */
@@ -33,6 +35,13 @@ interface Explanation extends Evidence {
   suspect: Suspect;
   /** Posterior, against nothing but noise. */
   odds: number;
+}
+
+function noTriggerPrior(candidates: readonly Candidate[]): number {
+  const priors = candidates.map(
+    ({ suspect, doses }) => suspect.priorOdds * sum(doses.map(({ prior }) => prior)),
+  );
+  return Math.max(1, sum(priors) / MOST_TRIGGER_ODDS);
 }
 
 function likeliestFirst(candidates: readonly Candidate[], weigh: Scales, baseOdds: number): Explanation[] {
@@ -67,8 +76,8 @@ export function supportIn(days: readonly LivedDay[]): Support | null {
   const pairs = likeliestFirst(partners, weighBesideLeader, leader.odds * SECOND_TRIGGER_ODDS);
   // Anyone may have had a cold. It speaks for "no trigger" only as far as it explains the leader's own days.
   const colds = coldsDuring(days);
-  const noTriggerOdds = (1 + weighAlone(colds).bayesFactor) / (1 + weighBesideLeader(colds).bayesFactor);
-  const allOdds = noTriggerOdds + oddsOf(singles) + oddsOf(pairs);
+  const excuse = (1 + weighAlone(colds).bayesFactor) / (1 + weighBesideLeader(colds).bayesFactor);
+  const allOdds = noTriggerPrior(candidates) * excuse + oddsOf(singles) + oddsOf(pairs);
   const backedBy = ({ suspect }: Explanation, explanations: readonly Explanation[]): Backed => ({
     suspect,
     probability: oddsOf(explanations) / allOdds,

@@ -12,9 +12,9 @@ export interface Suspect extends Pick<Verdict, 'factor' | 'direction'> {
   curves: DoseCurve[];
 }
 
-const COMMON = 0.3;
+const COMMON = 0.4;
 /** For what seldom is the trigger, yet often moves with one. */
-const UNCOMMON = 0.03;
+const UNCOMMON = 0.04;
 
 /** Hill curves that reach half strength at multiples of a reference level. */
 function levelling(multiples: number[], steepness: number): (reference: number) => DoseCurve[] {
