@@ -22,7 +22,7 @@ export interface Support {
   leader: Backed;
   /** The likeliest trigger beside the leader. */
   second: Backed | undefined;
-  /** What moved in step with the leader, and would do about as well in its stead. */
+  /** What moved in step with the leader and would do about as well, with the probability that it adds. */
   rival: Backed | undefined;
 }
 
