@@ -1,7 +1,8 @@
 import { sum } from 'simple-statistics';
 import type { Dose } from './doses';
+import type { Series } from './least-squares';
 import { intensityOf, occurrenceOf } from './outcomes';
-import { doseTestFor, type DoseTest, type Series } from './regression';
+import { regressionOf, type DoseTest, type Regression } from './regression';
 import type { DiaryDay } from './timeline';
 
 /** Where a trigger shows in a diary, and for what share of people. */
@@ -31,24 +32,25 @@ function habitsOf(days: readonly DiaryDay[]): Series[] {
   ];
 }
 
-function occurrenceTest(days: readonly DiaryDay[], controls: readonly Series[]): DoseTest | null {
+function occurrenceRegression(days: readonly DiaryDay[], controls: readonly Series[]): Regression {
   const observations = occurrenceOf(days);
   const logged = days.filter(({ severity }) => severity).length / observations.length;
-  return doseTestFor(observations, controls, Math.min(logged, 1 - logged, BALANCED_SHARE) / BALANCED_SHARE);
+  return regressionOf(observations, controls, Math.min(logged, 1 - logged, BALANCED_SHARE) / BALANCED_SHARE);
 }
 
-function intensityTest(days: readonly DiaryDay[], controls: readonly Series[]): DoseTest | null {
-  const byHeaviest = doseTestFor(intensityOf(days, 'heaviest'), controls);
-  const hasRepeats = days.some(({ severity, heaviest }) => (severity ?? 0) > heaviest);
-  const bySum = hasRepeats && doseTestFor(intensityOf(days, 'severity'), controls);
-  if (!bySum) return byHeaviest;
-  return (dose) => (1 - REPEAT_LOGGERS) * (byHeaviest?.(dose) ?? 1) + REPEAT_LOGGERS * bySum(dose);
+function intensityRegression(days: readonly DiaryDay[], controls: readonly Series[]): Regression {
+  const ofHeaviest = regressionOf(intensityOf(days, 'heaviest'), controls);
+  if (days.every(({ severity, heaviest }) => (severity ?? 0) === heaviest)) return ofHeaviest;
+  const ofSum = regressionOf(intensityOf(days, 'severity'), controls);
+  return (given) => {
+    const [byHeaviest, bySum] = [ofHeaviest(given), ofSum(given)];
+    if (!bySum) return byHeaviest;
+    return (dose) => (1 - REPEAT_LOGGERS) * (byHeaviest?.(dose) ?? 1) + REPEAT_LOGGERS * bySum(dose);
+  };
 }
 
 /** A two-part model: whether symptoms came, and how bad they were when they did. */
-function diaryTest(days: readonly DiaryDay[], controls: readonly Series[]): DoseTest {
-  const occurrence = occurrenceTest(days, controls);
-  const intensity = intensityTest(days, controls);
+function bothParts(occurrence: DoseTest | null, intensity: DoseTest | null): DoseTest {
   if (!occurrence || !intensity) return occurrence ?? intensity ?? (() => 1);
   return (dose) => {
     const whether = occurrence(dose);
@@ -58,10 +60,14 @@ function diaryTest(days: readonly DiaryDay[], controls: readonly Series[]): Dose
 }
 
 /** How much better a cause explains the diary than the person's habits and the given doses do. */
-export function scalesFor(days: readonly DiaryDay[], given: readonly Series[]): Scales {
-  const test = diaryTest(days, [...habitsOf(days), ...given]);
-  return (doses) => {
-    const fits = doses.map(({ byDay, prior }) => prior * test(byDay));
-    return { bayesFactor: sum(fits), dose: doses[fits.indexOf(Math.max(...fits))]?.byDay ?? [] };
+export function scalesFor(days: readonly DiaryDay[]): (given: readonly Series[]) => Scales {
+  const habits = habitsOf(days);
+  const [occurrence, intensity] = [occurrenceRegression(days, habits), intensityRegression(days, habits)];
+  return (given) => {
+    const test = bothParts(occurrence(given), intensity(given));
+    return (doses) => {
+      const fits = doses.map(({ byDay, prior }) => prior * test(byDay));
+      return { bayesFactor: sum(fits), dose: doses[fits.indexOf(Math.max(...fits))]?.byDay ?? [] };
+    };
   };
 }

@@ -18,7 +18,7 @@ export const NOISES: readonly Noise[] = [
 
 export interface Whitener {
   /** Turns a series over the window into the observed days' standardised surprises, which are independent. */
-  whiten(byDay: readonly number[], into?: Float64Array): Float64Array;
+  whiten(byDay: readonly number[]): number[];
   /** Of the observations' covariance matrix. */
   logDeterminant: number;
 }
@@ -31,22 +31,25 @@ function filterSteps(observations: readonly Observation[], { persistence, share 
     const gain = uncertainty / variance;
     const decay = persistence ** ((observations[index + 1]?.day ?? day) - day);
     uncertainty = decay ** 2 * uncertainty * (1 - gain) + (1 - decay ** 2) * share;
-    return { index, day, gain, decay, deviation: Math.sqrt(variance) };
+    return { index, day, gain, decay, scale: 1 / Math.sqrt(variance) };
   });
 }
 
 export function whitenerFor(observations: readonly Observation[], noise: Noise): Whitener {
   const steps = filterSteps(observations, noise);
+  const scales = steps.map(({ scale }) => scale);
   return {
-    whiten(byDay, into = new Float64Array(steps.length)) {
+    whiten(byDay) {
+      // Overwriting a copy is quicker than growing an array, and this is the innermost loop.
+      const surprises = scales.slice();
       let expected = 0;
-      for (const { index, day, gain, decay, deviation } of steps) {
+      for (const { index, day, gain, decay, scale } of steps) {
         const surprise = (byDay[day] ?? 0) - expected;
         expected = decay * (expected + gain * surprise);
-        into[index] = surprise / deviation;
+        surprises[index] = surprise * scale;
       }
-      return into;
+      return surprises;
     },
-    logDeterminant: 2 * sum(steps.map(({ deviation }) => Math.log(deviation))),
+    logDeterminant: -2 * sum(scales.map(Math.log)),
   };
 }

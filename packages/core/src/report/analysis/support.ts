@@ -11,7 +11,7 @@ const SECOND_TRIGGER_ODDS = 0.5;
 /** A Bayes factor under this does not tell two suspects apart. */
 const TELLING_BAYES_FACTOR = 3;
 
-export interface Backed {
+interface Backed {
   suspect: Suspect;
   /** Its posterior probability. */
   probability: number;
@@ -66,13 +66,14 @@ export function supportIn(days: readonly LivedDay[]): Support | null {
   const candidates = SUSPECTS.map((suspect) => ({ suspect, doses: dosesOf(days, suspect) })).filter(
     ({ doses }) => doses.length > 0,
   );
-  const weighAlone = scalesFor(days, []);
+  const scalesBeside = scalesFor(days);
+  const weighAlone = scalesBeside([]);
   const singles = likeliestFirst(candidates, weighAlone, 1);
   const [leader, ...others] = singles;
   if (!leader) return null;
 
   const partners = candidates.filter(({ suspect }) => !isSameKind(suspect, leader.suspect));
-  const weighBesideLeader = scalesFor(days, [leader.dose]);
+  const weighBesideLeader = scalesBeside([leader.dose]);
   const pairs = likeliestFirst(partners, weighBesideLeader, leader.odds * SECOND_TRIGGER_ODDS);
   // Anyone may have had a cold. It speaks for "no trigger" only as far as it explains the leader's own days.
   const colds = coldsDuring(days);

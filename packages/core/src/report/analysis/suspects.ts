@@ -2,7 +2,7 @@ import type { Factor } from '../../air/factors';
 import type { Verdict } from './findings';
 
 /** The share of a full reaction, from 0 to 1, that a daily mean brings on. */
-export type DoseCurve = (mean: number) => number;
+type DoseCurve = (mean: number) => number;
 
 /** Something that could be a trigger. docs/trigger-method.md gives the sources of these figures. */
 export interface Suspect extends Pick<Verdict, 'factor' | 'direction'> {
