@@ -4,7 +4,7 @@ import initSqlJs from 'sql.js';
 export class SqliteFiles {
   files = new Map();
   /** Called before every statement, so that a test can fail one. */
-  beforeStatement = (_statement) => undefined;
+  beforeStatement = (_statement, _values) => undefined;
 
   async open(name) {
     const { Database } = await initSqlJs();
@@ -12,7 +12,7 @@ export class SqliteFiles {
     const file = this.files.get(name);
     return {
       query: async (statement, values) => {
-        this.beforeStatement(statement);
+        this.beforeStatement(statement, values);
         const [{ columns, values: rows } = { values: [] }] = file.exec(statement, values);
         return rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
       },

@@ -8,6 +8,7 @@ export async function openWire(targetUrl) {
     const fault = wire.fault(route);
     wire.routes.push(route);
     if (fault === 'loseRequest') return outgoing.destroy();
+    if (fault === 'silence') return undefined;
     if (fault === 'captivePortal') return outgoing.end('<html>Welcome to the hotel</html>');
     const { method, headers } = incoming;
     const forwarded = request(new URL(incoming.url, targetUrl), { method, headers }, (reply) => {

@@ -44,11 +44,29 @@ export async function findLog(sql: Sql, id: string): Promise<LogWithAir | null> 
   return found ?? null;
 }
 
+function selectWithin<Data>(sql: Sql, kind: 'log' | 'clearDay', values: SqlValue[]): Promise<Data[]> {
+  return selectData(sql, `where kind = '${kind}' and ${ofProfileWithin('records')}`, values);
+}
+
 export async function readDiary(sql: Sql, profileId: string, range: DateRange = {}): Promise<DiarySlice> {
   const values = bounds(profileId, range);
   return {
     logs: await selectWithAir(sql, ofProfileWithin('log'), values),
-    clearDays: await selectData(sql, `where kind = 'clearDay' and ${ofProfileWithin('records')}`, values),
+    clearDays: await selectWithin(sql, 'clearDay', values),
+  };
+}
+
+/** Half the reading, for whoever needs neither the snapshots nor an order. */
+export async function readDiaryWithoutAir(
+  sql: Sql,
+  profileId: string,
+  range: DateRange,
+): Promise<DiarySlice> {
+  const values = bounds(profileId, range);
+  const logs = await selectWithin<SymptomLog>(sql, 'log', values);
+  return {
+    logs: logs.map((log) => ({ log, snapshot: null })),
+    clearDays: await selectWithin(sql, 'clearDay', values),
   };
 }
 
@@ -103,7 +121,10 @@ export async function lastSavedLog(sql: Sql): Promise<SymptomLog | undefined> {
     sql,
     `indexed by records_by_creation
      where kind = 'log' and created_at is not null
-       and profile_id in (select id from records where kind = 'profile' and data is not null)
+       and exists (
+         select 1 from records person
+         where person.kind = 'profile' and person.id = records.profile_id and person.data is not null
+       )
      order by created_at desc limit 1`,
   );
   return log;

@@ -1,5 +1,8 @@
 import type { SqlConnection } from '../platform/device';
 
+/** A record is nearly 1 kB, so with the default 4 kB a month of logs takes dozens of reads. */
+const PAGE_BYTES = 16_384;
+
 /** The database's `user_version` counts how many have run. Add to the end; never change a released one. */
 const MIGRATIONS: readonly string[] = [
   `create table records (
@@ -28,6 +31,7 @@ export async function migrateLocal(connection: SqlConnection): Promise<void> {
   const [row] = await connection.query<{ user_version: number }>('pragma user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new Error('The database was written by a newer version of the app.');
+  if (version === 0) await connection.runScript(`pragma page_size = ${PAGE_BYTES}`);
   for (const [index, statements] of MIGRATIONS.entries()) {
     if (index >= version)
       await connection.runScript(`begin; ${statements} pragma user_version = ${index + 1}; commit;`);

@@ -62,20 +62,18 @@ export class RecordStore {
   /** Takes uploaded states off the queue, unless they have been edited since. A refused one stays, with the reason. */
   async settle(sent: readonly SyncRecord[], refused: readonly SyncRefusal[]): Promise<void> {
     const reasons = new Map(refused.map(({ index, message }) => [index, message]));
-    await this.db.query(
-      `update records set refusal = sent.reason, unsent = sent.reason is not null
-       from (
-         select held.rowid as row, value ->> 3 as reason
-         from json_each(?) cross join records held on held.kind = value ->> 0 and held.id = value ->> 1
-         where held.state ->> '$.editId' = value ->> 2
-       ) sent
-       where records.rowid = sent.row`,
-      [
-        JSON.stringify(
-          sent.map(({ kind, id, editId }, index) => [kind, id, editId, reasons.get(index) ?? null]),
-        ),
-      ],
-    );
+    for (const reason of new Set([...reasons.values(), null])) {
+      const states = sent.filter((_, index) => (reasons.get(index) ?? null) === reason);
+      await this.db.query(
+        `update records set refusal = ?, unsent = ?
+         where (kind, id, state ->> '$.editId') in (select value ->> 0, value ->> 1, value ->> 2 from json_each(?))`,
+        [
+          reason,
+          Number(reason !== null),
+          JSON.stringify(states.map(({ kind, id, editId }) => [kind, id, editId])),
+        ],
+      );
+    }
     this.tell({ kinds: new Set(), origin: 'server' });
   }
 
