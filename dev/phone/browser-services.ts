@@ -29,7 +29,7 @@ const browserSharing: DocumentSharing = {
 };
 
 /** Only one tab can have SQLite's files open, so a second says that it is waiting, and waits. */
-function soleTab(): Promise<void> {
+export function soleTab(): Promise<void> {
   const notice = Object.assign(document.createElement('p'), {
     textContent: 'Catkin is open in another tab. Close that one to go on here.',
   });
@@ -49,11 +49,8 @@ function soleTab(): Promise<void> {
 }
 
 export function browserServices(controlUrl: string): Omit<Device, 'apiUrl' | 'billing'> {
-  const { databases } = portableServices;
-  const isSoleTab = soleTab();
   return {
     ...portableServices,
-    databases: { ...databases, open: (name) => isSoleTab.then(() => databases.open(name)) },
     secrets: browserSecrets,
     sharing: browserSharing,
     notifications: browserNotifications(controlUrl),

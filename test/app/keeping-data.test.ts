@@ -120,6 +120,16 @@ test('a captive portal’s page is not taken for the server’s receipt', async 
   expect(await readOutbox(phone.account.db)).toMatchObject({ unsentLogs: 1 });
 });
 
+test('a call that is never answered times out, and is made again', async () => {
+  const { phone, mia, userId } = await familyOnPhone(api);
+  const faults = ['silence'];
+  phone.wire.fault = (route) => route === 'PUT /sync' && faults.shift();
+  await saveLog(phone.account, randomUUID(), draftFor(mia));
+  await expect
+    .poll(() => serverRecords(api, 'log', userId), { timeout: 40_000, interval: 500 })
+    .toHaveLength(1);
+});
+
 test('a server restored from a backup gets back what the phone holds', async () => {
   const { phone, mia, userId } = await familyOnPhone(api, { logs: noted('A') });
   const backup = phone.account.memory.get('cursor');

@@ -14,20 +14,21 @@ export function useUsualSymptoms(profile: Profile): SymptomType[] | undefined {
 
 export function useLog(id: string): UseQueryResult<LogWithAir | null> {
   return useQuery({
-    ...localQuery(useAccount(), ['diary', 'log', id], (sql) => findLog(sql, id)),
+    ...localQuery(useAccount(), ['diaryWithAir', 'log', id], (sql) => findLog(sql, id)),
     gcTime: 0,
   });
 }
 
 export function useDiaryPages(profileId: string): UseInfiniteQueryResult<InfiniteData<DiaryPage>> {
   const { db } = useAccount();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
-    queryKey: localKey('diary', 'pages', profileId),
+    queryKey: localKey('diaryWithAir', 'pages', profileId),
     queryFn: ({ pageParam }) => db.inTurn((sql) => readDiaryPage(sql, profileId, pageParam)),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ before }) => before,
     staleTime: Infinity,
-    // The tab stays mounted, and rereading all its pages must not slow a tap on Today.
-    enabled: useIsFocused(),
+    // Behind another tab, one page is kept current; rereading many would slow a tap on Today.
+    enabled: ({ state }) => isFocused || (state.data?.pages.length ?? 0) <= 1,
   });
 }

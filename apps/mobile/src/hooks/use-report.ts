@@ -1,17 +1,14 @@
-import type { Profile } from '@catkin/core/account/account';
 import { opensReport } from '@catkin/core/entitlement/entitlement';
-import type { Verdict } from '@catkin/core/report/analysis/findings';
 import { DEFAULT_ELIGIBILITY_RULE, eligibilityOf, windowStart } from '@catkin/core/report/eligibility';
 import type { Eligibility, EligibilityRule } from '@catkin/core/report/eligibility';
 import { REPORT_WINDOWS, type PlaceHistory, type ReportWindow } from '@catkin/core/report/history';
 import { composeReport, placesInReport, type TriggerReport } from '@catkin/core/report/report';
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { logDates, readDiary } from '../db/diary-queries';
+import { logDates, readDiary, readDiaryWithoutAir } from '../db/diary-queries';
 import { localQuery } from '../services/local-data';
-import { cachedHistories, eligibilityRuleQuery, historyQuery } from '../services/remote-data';
+import { cachedHistories, eligibilityRuleQuery, historyQuery, refetchShown } from '../services/remote-data';
 import { useAccount, useRemembered } from './use-account';
 import { useClockReading, useLocalDate } from './use-now';
 
@@ -36,6 +33,9 @@ export function useEligibility(profileId: string): (Eligibility & { rule: Eligib
   return data && { ...eligibilityOf(data, rule, today), rule };
 }
 
+/** Snapshots serve only the exposure figures, so a verdict can do without them. */
+const READERS = { diaryWithAir: readDiary, diary: readDiaryWithoutAir };
+
 export interface ReportState {
   /** Undefined while the diary is being read, and without an entitlement. */
   report: TriggerReport | undefined;
@@ -45,17 +45,20 @@ export interface ReportState {
 }
 
 /** Worked out on the phone from the diary and the cached histories, so any edit shows at once, offline too. */
-export function useReport(profileId: string): ReportState {
+export function useReport(
+  profileId: string,
+  window: ReportWindow,
+  topic: keyof typeof READERS = 'diaryWithAir',
+): ReportState {
   const account = useAccount();
   const today = useLocalDate();
-  const window = useReportWindow();
   const isEntitled = useIsEntitled();
-  const isFocused = useIsFocused();
   const from = windowStart(today, Math.max(...REPORT_WINDOWS));
   const diary = useQuery({
-    ...localQuery(account, ['diary', 'since', profileId, from], (sql) => readDiary(sql, profileId, { from })),
+    ...localQuery(account, [topic, 'since', profileId, from], (sql) =>
+      READERS[topic](sql, profileId, { from }),
+    ),
     enabled: isEntitled,
-    subscribed: isFocused,
     structuralSharing: false,
   });
   const source = useMemo(
@@ -76,21 +79,6 @@ export function useReport(profileId: string): ReportState {
     ),
   });
   const report = useMemo(() => source && composeReport(source, histories), [source, histories]);
-  const retry = (): Promise<unknown> =>
-    Promise.all([
-      diary.refetch(),
-      account.queries.refetchQueries({ queryKey: ['remote', 'history'], type: 'active' }),
-    ]);
+  const retry = (): Promise<unknown> => Promise.all([diary.refetch(), refetchShown(account)]);
   return { report, isUnreadable: diary.isError, isFetchingHistory, retry };
-}
-
-export interface PersonalTrigger {
-  name: string;
-  verdict: Verdict;
-}
-
-/** What the person's report says, while the report is active and has a verdict. */
-export function usePersonalTrigger({ id, name }: Profile): PersonalTrigger | null {
-  const verdict = useReport(id).report?.findings?.verdict;
-  return verdict ? { name, verdict } : null;
 }

@@ -4,9 +4,10 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { OpenAccount } from '../services/account';
 
-/** Has the account catch up when the app returns to the foreground and when the network returns. */
+/** Has the account catch up once it is on screen, when the app returns to the foreground and when the network returns. */
 export function useWaking({ upkeep, connection, device }: OpenAccount): void {
   useEffect(() => {
+    void upkeep.catchUp();
     // Left to itself, NetInfo probes a third party's server. Our own calls tell us whether ours answers.
     NetInfo.configure({ reachabilityUrl: `${device.apiUrl}/health`, reachabilityShouldRun: () => false });
     let wasConnected = true;

@@ -48,6 +48,7 @@ export const todayText = {
     `AQI ${figure(aqi)}, from the past 24 h · Fine particles ${figure(pm25)} µg/m³ this hour`,
   weatherDown: 'Weather: data unavailable, retry',
   offline: 'Offline',
+  refresh: (asOf: string): string => `${asOf}, refresh`,
   awayFromHome: (home: string): string => `Logs and alerts stay with ${home}.`,
   backHome: 'Back home',
 };

@@ -43,7 +43,8 @@ export const unlockText = {
     handout: 'A handout to take to a doctor',
   },
   limits: 'Before you subscribe',
-  honesty: 'With few logs it may find no clear trigger. More logs and clear days sharpen it.',
+  honesty:
+    'Naming a trigger takes at least five days of entries, and often a few weeks. Marking clear days helps.',
   uncovered,
   coverageUnknown:
     'Which factors have data at your place cannot be checked just now. Outside Europe there is usually no pollen data.',
@@ -117,6 +118,6 @@ export const handoutText = {
     `${counted(count, 'earlier note')} not shown; the CSV export holds them all.`,
   method: 'Method',
   methodBody:
-    'Symptoms are self-reported, each from 1 (mild) to 3 (severe); a day’s severity is their sum. The trigger score is a factor’s severity-weighted mean on logged days, minus its mean on all days at that place, in standard deviations; culprits score 0.5 or more. The evidence grade compares how well the diary is explained with that factor and without any, allowing for symptoms that carry over from day to day. Outdoor levels are modelled for the area and are not personal measurements.',
+    'Symptoms are self-reported, each from 1 (mild) to 3 (severe); a day’s severity is their sum. The trigger score is a factor’s severity-weighted mean on logged days, minus its mean on all days at that place, in standard deviations; culprits score 0.5 or more. The evidence grade says how much better the factor explains the diary than chance or any other factor does, allowing for colds, runs of bad days, weekends and travel; it has been checked on simulated diaries only. Outdoor levels are modelled for the area and are not personal measurements.',
   madeBy: 'Made with Catkin.',
 };

@@ -32,12 +32,12 @@ function comparison(verdict: Verdict, units: Units): string {
   const { factor, direction, level, hardDays, otherDays, comparedBy } = verdict;
   const beyond = `${direction === 'high' ? 'over' : 'under'} ${measure(factor, level, units, factor === 'tempC' ? 0 : 1)}`;
   if (comparedBy === 'frequency') {
-    return `Symptoms came on ${hardDays.loggedDays} of the ${hardDays.days} days that averaged ${beyond}, and on ${otherDays.loggedDays} of the other ${otherDays.days}.`;
+    return `Symptoms came on ${hardDays.loggedDays} of ${hardDays.days} days that averaged ${beyond}, and on ${otherDays.loggedDays} of ${otherDays.days} other days.`;
   }
   const [hard, other] = [hardDays, otherDays].map(({ severity, knownDays }) =>
     (severity / knownDays).toFixed(1),
   );
-  return `Severity averaged ${hard} on days ${beyond}, and ${other} on the others.`;
+  return `Severity was ${hard} on days that averaged ${beyond}, and ${other} on the others.`;
 }
 
 /** So that the page does not seem to contradict itself when the verdict is missing from the culprits. */
@@ -69,7 +69,7 @@ export function concludeFrom({ verdict, culprits }: Findings, name: string, unit
   const isCulprit = culprits.some(({ factor }) => factor === verdict.factor);
   const rival =
     verdict.rival &&
-    `${capitalised(factorPhrase(verdict.rival))} moved in step, so the two cannot be told apart yet.`;
+    `${capitalised(factorPhrase(verdict.rival))} ${agreeing(verdict.rival, 'fits', 'fit')} the diary about as well, so the two cannot be told apart yet.`;
   return {
     badge: GRADES[verdict.evidence],
     headline: isCulprit

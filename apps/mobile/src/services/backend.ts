@@ -1,5 +1,5 @@
 import type { FailureCode, FailureReply } from '@catkin/core/api/replies';
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 const TIMEOUT_MS = 15_000;
 
@@ -31,7 +31,7 @@ export function backendAt(apiUrl: string, credentials?: Credentials): CallBacken
   return async (route, input) => {
     const [method, url] = route.split(' ');
     try {
-      const { data } = await axios.request({
+      const { data } = await create().request({
         ...input,
         method,
         url,

@@ -1,5 +1,6 @@
 import type { Profile } from '@catkin/core/account/account';
 import { usualSymptoms, type SymptomType } from '@catkin/core/diary/symptoms';
+import type { RecordKind } from '@catkin/core/sync/records';
 import type { QueryKey } from '@tanstack/react-query';
 import { latestLogs } from '../db/diary-queries';
 import { HOUSEHOLD_KINDS, readHousehold, type Household } from '../db/household-queries';
@@ -9,7 +10,15 @@ import type { AccountContext } from './account-context';
 
 const LOGS_THAT_SHAPE_CHIPS = 20;
 
-type Topic = 'household' | 'diary' | 'outbox';
+/** The kinds of record that each topic's reads depend on. The outbox depends on all. */
+const TOPICS = {
+  household: HOUSEHOLD_KINDS,
+  diary: ['log', 'clearDay'],
+  diaryWithAir: ['log', 'clearDay', 'snapshot'],
+  outbox: null,
+} satisfies Record<string, readonly RecordKind[] | null>;
+
+type Topic = keyof typeof TOPICS;
 
 interface LocalQuery<Data> {
   queryKey: QueryKey;
@@ -53,9 +62,9 @@ export function outboxQuery(context: AccountContext): LocalQuery<Outbox> {
 
 export function keepLocalQueriesFresh({ records, queries }: AccountContext): () => void {
   return records.onChange(({ kinds }) => {
-    const topics = [...kinds].map((kind): Topic => (HOUSEHOLD_KINDS.includes(kind) ? 'household' : 'diary'));
-    for (const topic of new Set<Topic>([...topics, 'outbox'])) {
-      void queries.invalidateQueries({ queryKey: localKey(topic) });
+    for (const [topic, dependsOn] of Object.entries(TOPICS)) {
+      const isAffected = dependsOn?.some((kind) => kinds.has(kind)) ?? true;
+      if (isAffected) void queries.invalidateQueries({ queryKey: localKey(topic as Topic) });
     }
   });
 }

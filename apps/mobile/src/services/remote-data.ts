@@ -90,3 +90,8 @@ export function adviceQuery({ call }: AccountContext): RemoteQuery<AdviceItem[]>
 export function eligibilityRuleQuery({ call }: AccountContext): RemoteQuery<EligibilityRule> {
   return remote(['config'], () => call<EligibilityRule>('GET /config'), { freshMs: 15 * MINUTE_MS });
 }
+
+/** Fetches again whatever a mounted screen has from the server. */
+export function refetchShown({ queries }: AccountContext): Promise<void> {
+  return queries.refetchQueries({ queryKey: ['remote'], type: 'active' });
+}

@@ -60,6 +60,7 @@ export class Upkeep {
     };
   }
 
+  /** From now on, changes set chores going. */
   start(): void {
     const { records, device, memory } = this.context;
     this.unsubscribes.push(
@@ -77,7 +78,6 @@ export class Upkeep {
       }),
     );
     if (memory.get('erasing')) void this.erasureCheck.run();
-    void this.catchUp();
   }
 
   /** On opening, on reconnecting and in the background. Resolves with whether all of it succeeded. */

@@ -3,7 +3,7 @@ import type { DailyForecast, ForecastHour } from '../forecast/forecast';
 import { isDaytime } from '../forecast/outdoors';
 import { isoAt } from '../time/instants';
 import { localTimeAt, type Clock } from '../time/local-time';
-import type { FeedHour, FeedVariable } from './feed-hour';
+import type { FeedHour } from './feed-hour';
 import { indexesOfDay, meansOfDay, overDay, peakOver, type LocalDay } from './local-days';
 
 /** WMO codes above this mean fog or something falling, and rise with its severity. */

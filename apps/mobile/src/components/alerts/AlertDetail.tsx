@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useAccount, useRemembered } from '../../hooks/use-account';
 import { useFamily } from '../../hooks/use-family';
 import { useLocalDate, useMinute } from '../../hooks/use-now';
+import { useOutlook } from '../../hooks/use-outlook';
 import { alertText } from '../../i18n/alerts';
 import { dateText } from '../../i18n/dates';
 import { factorNote } from '../../i18n/factor-notes';
@@ -21,6 +22,7 @@ import { AdviceCard } from '../today/AdviceCard';
 export function AlertDetail({ id }: { id: string }): ReactElement {
   const { device, selection } = useAccount();
   const { home } = useFamily();
+  const credit = useOutlook(home).outlook?.credit;
   const today = useLocalDate();
   const now = useMinute();
   const alert = useRemembered('alerts').find((held) => held.alert.id === id)?.alert;
@@ -53,6 +55,7 @@ export function AlertDetail({ id }: { id: string }): ReactElement {
         {alert.cause && <Words>{factorNote[alert.cause]}</Words>}
         <Words variant="small">
           {alertText.forecastAt(dateText.on(forecast.localDate, today), timeOfMoment(forecast))}
+          {credit ? ` · ${credit}` : null}
         </Words>
       </Card>
       <AdviceCard advice={alert.advice} />

@@ -4,6 +4,7 @@ import type { DailyForecast } from '@catkin/core/forecast/forecast';
 import { bestHoursOutside } from '@catkin/core/forecast/outdoors';
 import { absenceOf, peakOfDay, type IndexKind, type Outlook } from '@catkin/core/forecast/outlook';
 import { useState, type ReactElement } from 'react';
+import { useViewedPlace } from '../../hooks/use-family';
 import { airText, indexName } from '../../i18n/air';
 import { forecastText } from '../../i18n/forecast';
 import { Card, CardHeading } from '../kit/Card';
@@ -11,7 +12,8 @@ import { GlyphLine } from '../kit/GlyphLine';
 import { Row } from '../kit/Layout';
 import { Segmented } from '../kit/Segmented';
 import { Words } from '../kit/Words';
-import { DataCredit } from '../shell/WithOutlook';
+import { DataCredit } from '../shell/DataCredit';
+import { DayWeather } from './DayWeather';
 import { FactorRow } from './FactorRow';
 import { HourBars } from './HourBars';
 
@@ -19,9 +21,16 @@ const KINDS: readonly IndexKind[] = ['pollen', 'pollution'];
 
 export function DayDetail({ day, outlook }: { day: DailyForecast; outlook: Outlook }): ReactElement {
   const [kind, setKind] = useState(peakOfDay(day, outlook.thisHour)?.kind ?? 'pollen');
+  const { place } = useViewedPlace();
   const best = bestHoursOutside(day, outlook.thisHour.at);
   return (
     <>
+      <Row spread>
+        <GlyphLine small icon="location-outline">
+          {place.name}
+        </GlyphLine>
+        <DayWeather day={day} />
+      </Row>
       <Card>
         <Row wrap spread>
           <CardHeading title={forecastText.throughTheDay} />

@@ -2,8 +2,7 @@ import { bestDayOutside, daysStillAhead } from '@catkin/core/forecast/outdoors';
 import { absenceOf, type Outlook } from '@catkin/core/forecast/outlook';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useSelectedProfile } from '../../hooks/use-family';
-import { usePersonalTrigger } from '../../hooks/use-report';
+import { usePersonalTrigger } from '../../hooks/use-personal-trigger';
 import { dateText } from '../../i18n/dates';
 import { forecastText, todayText } from '../../i18n/forecast';
 import { Card } from '../kit/Card';
@@ -11,12 +10,12 @@ import { Glyph } from '../kit/Glyph';
 import { Row } from '../kit/Layout';
 import { LevelTag } from '../kit/LevelTag';
 import { Words } from '../kit/Words';
-import { DataCredit } from '../shell/WithOutlook';
+import { DataCredit } from '../shell/DataCredit';
 import { DayWeather } from './DayWeather';
 import { HardDayTag } from './HardDayTag';
 
 export function FiveDays({ outlook }: { outlook: Outlook }): ReactElement {
-  const trigger = usePersonalTrigger(useSelectedProfile());
+  const trigger = usePersonalTrigger();
   const { days, today, thisHour, failed } = outlook;
   const best = bestDayOutside(daysStillAhead(days, thisHour.at));
   const summary = best && forecastText.bestDay(best, today.date);

@@ -1,7 +1,7 @@
 import type { DailyForecast } from '@catkin/core/forecast/forecast';
 import { isHardDay } from '@catkin/core/report/analysis/findings';
 import type { ReactElement } from 'react';
-import type { PersonalTrigger } from '../../hooks/use-report';
+import type { PersonalTrigger } from '../../hooks/use-personal-trigger';
 import { hardDayPhrase } from '../../i18n/verdict';
 import { Tag } from '../kit/Tag';
 

@@ -18,7 +18,7 @@ import { Card } from '../kit/Card';
 import { GlyphLine } from '../kit/GlyphLine';
 import { Column, Row } from '../kit/Layout';
 import { Notice } from '../kit/Notice';
-import { pageStyles } from '../kit/Page';
+import { ListGap, pageStyles } from '../kit/Page';
 import { Placeholder } from '../kit/Placeholder';
 import { ActionRow } from '../kit/Rows';
 import { Words } from '../kit/Words';
@@ -104,7 +104,9 @@ export function HistoryList({ profile }: { profile: Profile }): ReactElement {
       windowSize={7}
       onEndReachedThreshold={2}
       onEndReached={() => hasNextPage && void fetchNextPage({ cancelRefetch: false })}
-      contentContainerStyle={[pageStyles.content, styles.list]}
+      contentContainerStyle={pageStyles.content}
+      ListHeaderComponentStyle={pageStyles.listGap}
+      ItemSeparatorComponent={ListGap}
       ListEmptyComponent={states[status]}
       ListHeaderComponent={
         <Column>
@@ -123,4 +125,4 @@ export function HistoryList({ profile }: { profile: Profile }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: GAP.sm }, day: { paddingTop: GAP.sm } });
+const styles = StyleSheet.create({ day: { paddingTop: GAP.sm } });

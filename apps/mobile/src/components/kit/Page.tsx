@@ -66,10 +66,16 @@ export function Page({ header, footer, inTabs, isList, onRefresh, children }: Pa
   );
 }
 
+/** Between a list's rows. A virtualised list does not count a `gap`, and would misjudge where its rows are. */
+export function ListGap(): ReactElement {
+  return <View style={pageStyles.listGap} />;
+}
+
 export const pageStyles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingHorizontal: GAP.xl, paddingTop: GAP.md, paddingBottom: GAP.sm, gap: GAP.sm },
   content: { paddingHorizontal: GAP.xl, paddingBottom: GAP.xl },
+  listGap: { paddingBottom: GAP.sm },
   stack: { flexGrow: 1, gap: GAP.md },
   footer: { paddingHorizontal: GAP.xl, paddingTop: GAP.sm, paddingBottom: GAP.md, gap: GAP.sm },
 });

@@ -10,10 +10,10 @@ import { placeText } from '../../i18n/places';
 import { Field } from '../kit/Field';
 import { Column } from '../kit/Layout';
 import { Notice } from '../kit/Notice';
-import { pageStyles } from '../kit/Page';
+import { ListGap, pageStyles } from '../kit/Page';
 import { Placeholder } from '../kit/Placeholder';
 import { Words } from '../kit/Words';
-import { DataCredit } from '../shell/WithOutlook';
+import { DataCredit } from '../shell/DataCredit';
 import { CityRow, type CityActions } from './CityRow';
 
 const Matches = memo(function Matches({
@@ -52,10 +52,14 @@ const Matches = memo(function Matches({
       data={matches}
       renderItem={draw}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
+      // By position, so that a keystroke rewrites the rows on screen rather than replacing them.
+      keyExtractor={(_, position) => String(position)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-      contentContainerStyle={[pageStyles.content, styles.list]}
+      contentContainerStyle={pageStyles.content}
+      ListHeaderComponentStyle={pageStyles.listGap}
+      ItemSeparatorComponent={ListGap}
       ListEmptyComponent={reply ? <Notice icon="search" {...placeText.noMatch} /> : waiting}
       ListHeaderComponent={
         reply &&
@@ -94,5 +98,4 @@ export function CityList(actions: CityActions): ReactElement {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: GAP.xl, paddingBottom: GAP.sm },
-  list: { gap: GAP.sm },
 });

@@ -28,7 +28,7 @@ export function Report(): ReactElement {
   const entitlement = useRemembered('entitlement');
   const isEntitled = useIsEntitled();
   const window = useReportWindow();
-  const state = useReport(profile.id);
+  const state = useReport(profile.id, window);
   const { report } = state;
   const standing = purchaseText.standing(entitlement, account.device.clock);
   const needsNotice = isEntitled ? entitlement?.status === 'grace' : Boolean(entitlement?.expiresAt);

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { GAP } from '../../constants/spacing';
 import { paletteStyles } from '../../hooks/use-palette';
@@ -15,11 +15,19 @@ const TABS = [
   { route: 'history', label: commonText.tabs.history, icon: 'time' },
 ] as const;
 
+/** History is drawn unseen while the user reads Today, so that it opens at once. */
+const PRELOAD_AFTER_MS = 250;
 /** iOS has no trait for a tab. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const preloadHistory = useEffectEvent(() => navigation.preload('history'));
+  useEffect(() => {
+    const timer = setTimeout(preloadHistory, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, label, icon }) => {

@@ -1,13 +1,10 @@
 import type { Outlook } from '@catkin/core/forecast/outlook';
 import type { ReactElement } from 'react';
-import { useAccount, useIsOnline } from '../../hooks/use-account';
+import { useIsOnline } from '../../hooks/use-account';
 import type { OutlookState } from '../../hooks/use-outlook';
 import { airText } from '../../i18n/air';
-import { dateText } from '../../i18n/dates';
-import { todayText } from '../../i18n/forecast';
 import { Notice } from '../kit/Notice';
 import { Placeholder } from '../kit/Placeholder';
-import { Words } from '../kit/Words';
 
 interface WithOutlookProps {
   state: OutlookState;
@@ -28,13 +25,5 @@ export function WithOutlook({ state, placeholder, children }: WithOutlookProps):
       body={isOnline ? online : offline}
       onRetry={state.refresh}
     />
-  );
-}
-
-/** How old the data is, and whose. */
-export function DataCredit({ fetchedAt, credit }: Pick<Outlook, 'fetchedAt' | 'credit'>): ReactElement {
-  const asOf = dateText.asOf(fetchedAt, useAccount().device.clock);
-  return (
-    <Words variant="small">{[...(useIsOnline() ? [] : [todayText.offline]), asOf, credit].join(' · ')}</Words>
   );
 }

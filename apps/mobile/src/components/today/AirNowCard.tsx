@@ -4,7 +4,7 @@ import { CAUTION_BAND } from '@catkin/core/forecast/outdoors';
 import { absenceOf, peakOfDay, type IndexKind, type Outlook } from '@catkin/core/forecast/outlook';
 import type { ReactElement } from 'react';
 import { useFamily } from '../../hooks/use-family';
-import type { PersonalTrigger } from '../../hooks/use-report';
+import type { PersonalTrigger } from '../../hooks/use-personal-trigger';
 import { measure } from '../../i18n/air';
 import { commonText } from '../../i18n/common';
 import { todayText } from '../../i18n/forecast';
@@ -15,7 +15,7 @@ import { GlyphLine } from '../kit/GlyphLine';
 import { Column, Row } from '../kit/Layout';
 import type { Action } from '../kit/Tappable';
 import { Words } from '../kit/Words';
-import { DataCredit } from '../shell/WithOutlook';
+import { DataCredit } from '../shell/DataCredit';
 import { IndexTile } from './IndexTile';
 import { TopFactors } from './TopFactors';
 

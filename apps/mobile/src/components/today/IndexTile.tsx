@@ -62,10 +62,9 @@ const useStyles = paletteStyles((palette) => ({
   tile: {
     flex: 1,
     alignSelf: 'stretch',
-    justifyContent: 'space-between',
     padding: GAP.md,
     borderRadius: RADIUS.control,
   },
   absent: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.edge },
-  reading: { alignItems: 'baseline', columnGap: GAP.xs },
+  reading: { flexGrow: 1, alignContent: 'flex-start', alignItems: 'baseline', columnGap: GAP.xs },
 }));

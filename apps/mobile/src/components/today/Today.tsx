@@ -7,7 +7,7 @@ import { useAdviceLibrary } from '../../hooks/use-advice';
 import { useFamily, useSelectedProfile, useViewedPlace } from '../../hooks/use-family';
 import { useLocalDate } from '../../hooks/use-now';
 import { useOutlook } from '../../hooks/use-outlook';
-import { usePersonalTrigger } from '../../hooks/use-report';
+import { usePersonalTrigger } from '../../hooks/use-personal-trigger';
 import { dateText } from '../../i18n/dates';
 import { todayText } from '../../i18n/forecast';
 import { logText } from '../../i18n/logging';
@@ -52,7 +52,7 @@ export function Today(): ReactElement {
   const { place, isHome } = useViewedPlace();
   const phoneDate = useLocalDate();
   const state = useOutlook(place);
-  const trigger = usePersonalTrigger(profile);
+  const trigger = usePersonalTrigger();
   const library = useAdviceLibrary();
   const { height, fontScale } = useWindowDimensions();
   const isShort = height / fontScale < ROOM_FOR_CARD_AND_CHIPS_PT;

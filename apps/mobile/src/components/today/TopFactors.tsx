@@ -5,7 +5,7 @@ import { CAUTION_BAND } from '@catkin/core/forecast/outdoors';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/use-palette';
-import type { PersonalTrigger } from '../../hooks/use-report';
+import type { PersonalTrigger } from '../../hooks/use-personal-trigger';
 import { airText, measure, shortName } from '../../i18n/air';
 import { todayText } from '../../i18n/forecast';
 import { Column, Row } from '../kit/Layout';

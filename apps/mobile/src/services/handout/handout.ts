@@ -3,6 +3,7 @@ import type { Findings } from '@catkin/core/report/analysis/findings';
 import { graphOf } from '@catkin/core/report/graph';
 import type { TriggerReport } from '@catkin/core/report/report';
 import { countSymptoms } from '@catkin/core/report/symptom-counts';
+import { characterCount } from '@catkin/core/text/characters';
 import { momentOn, timeOfMoment } from '@catkin/core/time/local-time';
 import { PALETTES } from '../../constants/colors';
 import { factorPhrase, figure, measure, shortName } from '../../i18n/air';
@@ -16,8 +17,9 @@ import type { AccountContext } from '../account-context';
 import { graphSvg } from './graph-svg';
 import { markup, type Markup } from './markup';
 
-/** So many of the longest notes still fit on the second page. */
-const MOST_NOTES = 8;
+/** What fits on the second page, even in full-width characters. */
+const NOTE_LINES = 48;
+const CHARACTERS_PER_LINE = 50;
 
 const { text, secondary, hairline, tint, accent, bands } = PALETTES.light;
 const STYLE = markup`<style>
@@ -87,15 +89,22 @@ function tablesSection({ report }: Handout, findings: Findings): Markup {
   </div>`;
 }
 
+/** The latest notes, as many as fit. */
 function notesSection({ report }: Handout): Markup | false {
-  const notes = report.logs.flatMap((log) =>
-    log.note ? [[`${dateText.dayMonth(log.localDate)}, ${timeOfMoment(log)}`, log.note]] : [],
-  );
+  const noted = report.logs.filter(({ note }) => note);
+  const rows: string[][] = [];
+  let linesLeft = NOTE_LINES;
+  for (const log of noted) {
+    const note = log.note ?? '';
+    linesLeft -= Math.ceil(characterCount(note) / CHARACTERS_PER_LINE);
+    if (linesLeft < 0) break;
+    rows.push([`${dateText.dayMonth(log.localDate)}, ${timeOfMoment(log)}`, note]);
+  }
   return (
-    notes.length > 0 &&
+    rows.length > 0 &&
     markup`<h2>${handoutText.notes}</h2>
-    <div class="notes">${table([], notes.slice(0, MOST_NOTES))}</div>
-    ${notes.length > MOST_NOTES && markup`<p class="aside">${handoutText.moreNotes(notes.length - MOST_NOTES)}</p>`}`
+    <div class="notes">${table([], rows)}</div>
+    ${noted.length > rows.length && markup`<p class="aside">${handoutText.moreNotes(noted.length - rows.length)}</p>`}`
   );
 }
 

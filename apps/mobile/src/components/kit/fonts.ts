@@ -1,0 +1,12 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+
+/** Never rejects: without its fonts, the app still works in the system's. */
+export function loadFonts(): Promise<void> {
+  return loadAsync({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font }).catch(
+    console.warn,
+  );
+}

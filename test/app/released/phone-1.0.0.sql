@@ -1,0 +1,40 @@
+-- A phone’s database as version 1.0.0 wrote it. Never change this file.
+CREATE TABLE records (
+    kind text not null,
+    id text not null,
+    state text not null,
+    unsent integer not null,
+    refusal text,
+    data text generated always as (state ->> '$.data'),
+    profile_id text generated always as (state ->> '$.data.profileId') stored,
+    local_date text generated always as (state ->> '$.data.localDate') stored,
+    logged_at text generated always as (state ->> '$.data.loggedAt') stored,
+    created_at text generated always as (state ->> '$.data.createdAt') stored,
+    snapshot_id text generated always as (state ->> '$.data.envSnapshotId') stored,
+    awaits_feed integer generated always as (json_array_length(state, '$.data.pending') > 0) stored,
+    primary key (kind, id)
+  );
+CREATE INDEX records_by_day on records (profile_id, kind, local_date, logged_at) where profile_id is not null;
+CREATE INDEX records_by_creation on records (kind, created_at) where created_at is not null;
+CREATE INDEX records_unsent on records (unsent) where unsent = 1;
+CREATE INDEX records_awaiting_feed on records (awaits_feed) where awaits_feed = 1;
+CREATE TABLE memory (key text primary key, value text not null);
+insert into records (kind, id, state, unsent) values ('location', 'berlin-de', '{"kind":"location","id":"berlin-de","data":{"id":"berlin-de","name":"Berlin","lat":52.5,"lon":13.4,"country":"Germany","isMetro":true,"saved":false,"source":"metro"},"generation":0,"editedAt":1,"editId":"sample","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('home', 'home', '{"kind":"home","id":"home","data":{"id":"home","homeLocationId":"berlin-de"},"generation":0,"editedAt":1,"editId":"sample","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('profile', '3ec8c82a-e393-5a33-8b02-77fc0fbf8374', '{"kind":"profile","id":"3ec8c82a-e393-5a33-8b02-77fc0fbf8374","data":{"id":"3ec8c82a-e393-5a33-8b02-77fc0fbf8374","userId":"96185b00-85b2-4b3e-8988-516460c47159","name":"Mia","hasAsthma":false,"createdAt":"1970-01-01T00:00:00.000Z"},"generation":0,"editedAt":1,"editId":"sample","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('log', '83cf0194-9600-5de2-b76b-ca2a0833ce70', '{"kind":"log","id":"83cf0194-9600-5de2-b76b-ca2a0833ce70","data":{"id":"83cf0194-9600-5de2-b76b-ca2a0833ce70","profileId":"3ec8c82a-e393-5a33-8b02-77fc0fbf8374","loggedAt":"2027-05-09T10:00:00.000Z","localDate":"2027-05-09","utcOffsetMinutes":120,"createdAt":"2027-05-09T10:00:00.000Z","source":"app","note":"Sent 🤧","place":{"name":"Berlin","lat":52.5,"lon":13.4},"envSnapshotId":"a12a9fd7-7841-5587-a9d4-e3b18dfde325","entries":[{"id":"3ec0a4f5-432d-556f-b34b-466614d7bc44","logId":"83cf0194-9600-5de2-b76b-ca2a0833ce70","type":"sneezing","severity":2}]},"generation":0,"editedAt":1,"editId":"sample","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('snapshot', 'a12a9fd7-7841-5587-a9d4-e3b18dfde325', '{"kind":"snapshot","id":"a12a9fd7-7841-5587-a9d4-e3b18dfde325","data":{"id":"a12a9fd7-7841-5587-a9d4-e3b18dfde325","locationId":"52.5,13.4","lat":52.5,"lon":13.4,"takenAt":"2027-05-09T10:00:00.000Z","pm25":7,"pm10":15,"ozone":60,"no2":20,"so2":2,"co":200,"aqi":39,"subIndexes":{"pm25":39,"pm10":14,"ozone":28,"no2":10,"so2":1,"co":2},"pollen":{"grass":18,"birch":4,"alder":0,"ragweed":0,"mugwort":0,"olive":0},"mold":null,"dander":null,"tempC":19,"humidity":48,"pending":[],"credit":"Test feed"},"generation":0,"editedAt":1,"editId":"sample","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('log', '98b1544c-b017-5fe8-8e34-f39ad87aaf2b', '{"kind":"log","id":"98b1544c-b017-5fe8-8e34-f39ad87aaf2b","data":null,"generation":1,"editedAt":1810026000000,"editId":"5ee4fd5a-b102-4dbf-a1f0-a0e903faae4f","deletedAt":"2027-05-11T09:00:00.000Z"}', 0);
+insert into records (kind, id, state, unsent) values ('snapshot', '10f15daf-af9c-54fc-b1b2-48e4edd095c3', '{"kind":"snapshot","id":"10f15daf-af9c-54fc-b1b2-48e4edd095c3","data":null,"generation":1,"editedAt":1810026000000,"editId":"5ee4fd5a-b102-4dbf-a1f0-a0e903faae4f","deletedAt":"2027-05-11T09:00:00.000Z"}', 0);
+insert into records (kind, id, state, unsent) values ('clearDay', '58a59148-ea32-4e29-b131-6b52532f846a', '{"kind":"clearDay","id":"58a59148-ea32-4e29-b131-6b52532f846a","data":{"id":"58a59148-ea32-4e29-b131-6b52532f846a","profileId":"3ec8c82a-e393-5a33-8b02-77fc0fbf8374","localDate":"2027-05-11","place":{"name":"Berlin","lat":52.5,"lon":13.4}},"generation":0,"editedAt":1810026000000,"editId":"00a6bd8d-3b73-4f77-b402-febf37a333d0","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('units', 'units', '{"kind":"units","id":"units","data":{"id":"units","units":"imperial"},"generation":0,"editedAt":1810026000000,"editId":"a4c5f893-3c89-4933-9c5f-449ccc6392eb","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('alertSetting', 'aqi', '{"kind":"alertSetting","id":"aqi","data":{"type":"aqi","enabled":false,"threshold":4,"id":"aqi"},"generation":0,"editedAt":1810026000000,"editId":"3dbf5aa6-8162-4de8-9fdf-4ed95d7df85b","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('reminder', 'reminder', '{"kind":"reminder","id":"reminder","data":{"id":"reminder","enabled":true,"time":"20:30","timezone":"Europe/Berlin"},"generation":0,"editedAt":1810026000000,"editId":"19050dc4-4da8-45b3-8251-99166947e238","deletedAt":null}', 0);
+insert into records (kind, id, state, unsent) values ('log', '06986c05-9e95-4293-941a-bc8c1e80f6bb', '{"kind":"log","id":"06986c05-9e95-4293-941a-bc8c1e80f6bb","data":{"id":"06986c05-9e95-4293-941a-bc8c1e80f6bb","profileId":"3ec8c82a-e393-5a33-8b02-77fc0fbf8374","loggedAt":"2027-05-11T09:00:00.000Z","localDate":"2027-05-11","utcOffsetMinutes":120,"createdAt":"2027-05-11T09:00:00.000Z","source":"app","note":"Unsent","place":{"name":"Berlin","lat":52.5,"lon":13.4},"envSnapshotId":"73fc3197-0d62-44a3-9530-0d57b8d0c74a","entries":[{"id":"36451f5a-d6c0-44a2-ba50-49878016554b","logId":"06986c05-9e95-4293-941a-bc8c1e80f6bb","type":"cough","severity":2}]},"generation":0,"editedAt":1810026000000,"editId":"a991692d-c26e-4219-9a61-549af0768fca","deletedAt":null}', 1);
+insert into records (kind, id, state, unsent) values ('snapshot', '73fc3197-0d62-44a3-9530-0d57b8d0c74a', '{"kind":"snapshot","id":"73fc3197-0d62-44a3-9530-0d57b8d0c74a","data":{"id":"73fc3197-0d62-44a3-9530-0d57b8d0c74a","locationId":"52.5,13.4","lat":52.5,"lon":13.4,"takenAt":"2027-05-11T09:00:00.000Z","pm25":null,"pm10":null,"ozone":null,"no2":null,"so2":null,"co":null,"aqi":null,"subIndexes":{"pm25":null,"pm10":null,"ozone":null,"no2":null,"so2":null,"co":null},"pollen":{"grass":null,"birch":null,"alder":null,"ragweed":null,"mugwort":null,"olive":null},"mold":null,"dander":null,"tempC":null,"humidity":null,"pending":["air","weather"],"credit":null},"generation":0,"editedAt":1810026000000,"editId":"a991692d-c26e-4219-9a61-549af0768fca","deletedAt":null}', 1);
+insert into memory values ('hasPulled', 'true');
+insert into memory values ('entitlement', '{"userId":"96185b00-85b2-4b3e-8988-516460c47159","productId":"catkin.report.monthly","status":"active","expiresAt":"2027-06-10T09:00:00.000Z","lastVerifiedAt":"2027-05-11T09:00:00.000Z","renews":false}');
+insert into memory values ('alerts', '[{"alert":{"type":"pollen","date":"2027-05-11","band":4,"cause":"birch","value":300,"id":"2027-05-11_pollen","placeName":"Berlin","notifyAt":"2027-05-11T05:00:00.000Z","endsAt":"2027-05-11T22:00:00.000Z","forecastAt":"2027-05-11T09:00:00.000Z","advice":{"id":"treePollen.cleanRoom","trigger":"treePollen","band":3,"maxBand":5,"reviewedBy":null,"title":"Make one room a refuge","body":"If you have an air cleaner, leave it running in the bedroom with the door closed.","basedOn":"CDC"}},"showAt":null}]');
+insert into memory values ('cursor', '13');
+insert into memory values ('feedback', '[{"id":"0d1991e9-c05b-4a2d-b56a-3f2789bbbcce","category":null,"text":"Queued","sentAt":null,"status":"queued"}]');
+pragma user_version = 1;
