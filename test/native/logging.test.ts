@@ -27,7 +27,7 @@ test('from a fresh install to a log in History, with its snapshot', async (phone
   await phone.press('Save');
   await until(() => expect(phone.screen.queryAllByLabelText('Note').length).toBe(0));
 
-  await phone.choose('tab', /History/);
+  await phone.tab('History');
   await phone.text('Pollen 2 · Moderate');
   await phone.press(/After the park 🌳/);
   await phone.find('heading', 'Mia’s log');

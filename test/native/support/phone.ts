@@ -25,16 +25,14 @@ class Phone extends Handset {
 
     const axios = jest.requireActual('axios');
     // A process that has been killed sends nothing more, and hears no reply.
-    const whileAlive = (pass) => (value) => (this.running === running ? pass(value) : never());
-    axios.interceptors.request.use(
-      whileAlive((call) =>
-        this.isOffline ? Promise.reject(new axios.AxiosError('Network Error')) : { ...call, ...DIRECT },
-      ),
-    );
-    axios.interceptors.response.use(
-      whileAlive((reply) => reply),
-      whileAlive((error) => Promise.reject(error)),
-    );
+    const whileAlive = () => this.running === running || never();
+    axios.defaults.adapter = async (call) => {
+      await whileAlive();
+      if (this.isOffline) throw new axios.AxiosError('Network Error');
+      return axios
+        .getAdapter('http')({ ...call, ...DIRECT })
+        .finally(whileAlive);
+    };
     jest.requireActual('@catkin/mobile');
   }
 
@@ -86,6 +84,10 @@ class Phone extends Handset {
 
   async press(...names) {
     for (const name of names) await this.choose('button', name);
+  }
+
+  tab(name) {
+    return this.choose(/^(tab|button)$/, new RegExp(`${name}$`));
   }
 
   async fill(label, text) {
