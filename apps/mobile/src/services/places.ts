@@ -93,6 +93,9 @@ export async function trackPosition(context: AccountContext): Promise<void> {
   const place = await rememberPosition(context, position);
   await records.edit(async (sql) => {
     const { home } = await readHousehold(sql);
-    return home?.source === 'gps' && !isSamePlace(home, place) ? [gpsLocation(place)] : [];
+    if (home?.source !== 'gps') return [];
+    // A home that was set before the city list had arrived gets its name now.
+    const gainsName = home.name === placeText.currentLocation && place.name !== home.name;
+    return gainsName || !isSamePlace(home, place) ? [gpsLocation(place)] : [];
   });
 }

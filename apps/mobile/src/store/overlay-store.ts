@@ -13,13 +13,14 @@ interface Overlays {
   openDialogs: number;
 }
 
+const NONE = { toast: null, isQuickLogOpen: false, isUrgentCareOpen: false };
+
 /** What lies over the screens, and can be raised from any of them. */
-export const useOverlays = create<Overlays>(() => ({
-  toast: null,
-  isQuickLogOpen: false,
-  isUrgentCareOpen: false,
-  openDialogs: 0,
-}));
+export const useOverlays = create<Overlays>(() => ({ ...NONE, openDialogs: 0 }));
+
+export function clearOverlays(): void {
+  useOverlays.setState(NONE);
+}
 
 export function announce(text: string, undo?: ToastMessage['undo']): void {
   useOverlays.setState({ toast: { text, undo } });

@@ -4,7 +4,7 @@ import { FamilyContext, isFamily, useHousehold } from '../../hooks/use-family';
 import { useNotificationTaps } from '../../hooks/use-notification-taps';
 import { useOnboardingStep } from '../../hooks/use-onboarding';
 import { useWaking } from '../../hooks/use-waking';
-import { useOverlays } from '../../store/overlay-store';
+import { clearOverlays } from '../../store/overlay-store';
 import { QuickLog } from '../log/QuickLog';
 import { UrgentCare } from '../log/UrgentCare';
 import { Onboarding } from '../welcome/Onboarding';
@@ -12,7 +12,7 @@ import { Onboarding } from '../welcome/Onboarding';
 function Overlays(): ReactElement {
   useNotificationTaps();
   // A toast names a person, so none may outlast the account.
-  useEffect(() => () => useOverlays.setState(useOverlays.getInitialState()), []);
+  useEffect(() => clearOverlays, []);
   return (
     <>
       <QuickLog />
