@@ -88,12 +88,22 @@ describe('the best time outside', () => {
   const bestDayOf = ({ days, thisHour, today }) =>
     forecastText.bestDay(bestDayOutside(daysStillAhead(days, thisHour.at)), today.date);
 
-  test('is never a day whose pollen is unknown, nor one of thunder', async () => {
-    const air = ({ day }) =>
-      ({ 12: { grass: 0, birch: 0 }, 13: { grass: 3 }, 15: NO_POLLEN })[day] ?? { birch: 300 };
-    expect(bestDayOf(await outlookWith(air, ({ day }) => ({ weatherCode: day === 12 ? 95 : 1 })))).toEqual({
+  test('is a dry day if there is a choice, and never one whose pollen is unknown', async () => {
+    const air = ({ day }) => ({ 12: { grass: 3 }, 13: { grass: 3 }, 15: NO_POLLEN })[day] ?? { birch: 300 };
+    expect(bestDayOf(await outlookWith(air, ({ day }) => ({ weatherCode: day === 12 ? 61 : 1 })))).toEqual({
       title: 'Thursday is the best day to be outside',
       body: 'Pollen is low and the air is good.',
+    });
+  });
+
+  test('sends nobody out into a thunderstorm', async () => {
+    const outlook = await outlookWith(
+      ({ day }) => (day === 12 ? { grass: 3 } : { birch: 300 }),
+      () => ({ weatherCode: 95 }),
+    );
+    expect(bestDayOf(outlook)).toEqual({
+      title: 'Wednesday has the easiest air',
+      body: 'Pollen is low and the air is good. Expect thunderstorms, though.',
     });
   });
 

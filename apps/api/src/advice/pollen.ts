@@ -5,7 +5,7 @@ export const POLLEN_ADVICE = [
     windows: {
       bands: [2, 5],
       title: 'Keep the pollen outside',
-      body: 'Leave windows shut today, and shower and change when you come home.',
+      body: 'Leave the windows shut, and shower and change when you come home.',
       basedOn: 'CDC',
     },
     laundry: {

@@ -2,6 +2,7 @@ import type { Band } from '@catkin/core/air/bands';
 import type { AirFactor } from '@catkin/core/air/factors';
 import type { BestDay, BestHours } from '@catkin/core/forecast/outdoors';
 import type { DayPeak, IndexKind } from '@catkin/core/forecast/outlook';
+import { skyOf } from '@catkin/core/forecast/sky';
 import { agreeing, bandWord, factorPhrase, figure, indexName } from './air';
 import { briefName, capitalised } from './common';
 import { dateText } from './dates';
@@ -58,7 +59,7 @@ export const adviceText = {
     reviewedBy ? `Reviewed by ${reviewedBy}` : `Based on ${basedOn} guidance`,
 };
 
-function bestDay({ day, isGood, allAlike }: BestDay, today: string): { title: string; body: string } {
+function bestDay({ day, isGood, isWet, allAlike }: BestDay, today: string): { title: string; body: string } {
   const name = day.date === today ? 'Today' : dateText.weekday(day.date);
   const { pollenIndex, pollutionIndex } = day;
   const pollen = pollenIndex
@@ -74,9 +75,12 @@ function bestDay({ day, isGood, allAlike }: BestDay, today: string): { title: st
       body: `Each day, ${clauses}.`,
     };
   }
-  return isGood
-    ? { title: `${name} is the best day to be outside`, body: `${capitalised(clauses)}.` }
-    : { title: `${name} is the easiest of some hard days`, body: `Even then, ${clauses}.` };
+  const body = `${capitalised(clauses)}.`;
+  const sky = skyOf(day.weatherCode);
+  if (!isGood) return { title: `${name} is the easiest of some hard days`, body };
+  return isWet && sky
+    ? { title: `${name} has the easiest air`, body: `${body} Expect ${skyText[sky].toLowerCase()}, though.` }
+    : { title: `${name} is the best day to be outside`, body };
 }
 
 export const forecastText = {

@@ -59,20 +59,23 @@ export interface BestDay {
   isGood: boolean;
   /** No day is any better than another. */
   allAlike: boolean;
+  /** Its air is the lightest, but rain, snow or thunder is forecast. */
+  isWet: boolean;
 }
 
 const isWet = ({ weatherCode }: DailyForecast): boolean =>
   ['rain', 'snow', 'thunder'].includes(skyOf(weatherCode) ?? '');
 
-/** The day with the lightest air, and a dry one if there is a choice. A day of thunder is never recommended. */
+/** The day with the lightest air, and a dry one if there is a choice. */
 export function bestDayOutside(days: readonly DailyForecast[]): BestDay | null {
   const dryFirst = [...days].sort((a, b) => Number(isWet(a)) - Number(isWet(b)));
   const ranked = lightestFirst(dryFirst, (day) => [day.pollenIndex, day.pollutionIndex]);
-  const best = ranked.find(({ item }) => skyOf(item.weatherCode) !== 'thunder');
+  const [best] = ranked;
   if (!best || ranked.length < 2) return null;
   return {
     day: best.item,
     isGood: best.worst < CAUTION_BAND,
+    isWet: isWet(best.item),
     allAlike: ranked.every((other) => weighsTheSame(other, best) && !isWet(other.item)),
   };
 }
