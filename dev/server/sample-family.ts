@@ -1,4 +1,3 @@
-import { accounts } from '@catkin/api/db/schema';
 import type { ServerServices } from '@catkin/api/services/assemble';
 import { zoneAt } from '@catkin/api/services/zones';
 import type { SymptomLog } from '@catkin/core/diary/log';
@@ -10,7 +9,15 @@ import { putRecord, type Change } from '@catkin/core/sync/merge';
 import { momentOfWallClock } from '@catkin/core/time/local-time';
 import { v5 as uuidFromName } from 'uuid';
 import { chance } from './noise';
-import { BERLIN, homeIn, sampleLog, sampleProfile, upload, withSnapshots } from './sample-records';
+import {
+  BERLIN,
+  homeIn,
+  sampleLog,
+  sampleProfile,
+  sampleUser,
+  upload,
+  withSnapshots,
+} from './sample-records';
 
 export const SAMPLE_FAMILY_EMAIL = 'family@catkin.example';
 
@@ -58,12 +65,7 @@ function symptomsAdding(total: number, types: readonly SymptomType[]): Symptom[]
 
 /** A family in Berlin with 90 days of logs that follow the sample air. Running it again adds the days since. */
 export async function seedSampleFamily(services: ServerServices): Promise<void> {
-  const [user] = await services.db
-    .insert(accounts)
-    .values({ authSubject: SAMPLE_FAMILY_EMAIL, createdAt: new Date(services.now()) })
-    .onConflictDoUpdate({ target: accounts.authSubject, set: { authSubject: SAMPLE_FAMILY_EMAIL } })
-    .returning();
-  const userId = user?.id ?? '';
+  const userId = await sampleUser(services, SAMPLE_FAMILY_EMAIL);
   const pastDays = (await services.histories.of(toCell(BERLIN), userId)).days.slice(0, -1);
   const changes: Change[] = homeIn(BERLIN);
   const logs: SymptomLog[] = [];

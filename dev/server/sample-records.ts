@@ -1,3 +1,4 @@
+import { accounts } from '@catkin/api/db/schema';
 import type { ServerServices } from '@catkin/api/services/assemble';
 import { SNAPSHOT_BATCH_POINTS } from '@catkin/core/api/replies';
 import type { SymptomLog } from '@catkin/core/diary/log';
@@ -11,6 +12,17 @@ import type { Moment } from '@catkin/core/time/local-time';
 import { v5 as uuidFromName } from 'uuid';
 
 export const BERLIN: City = { id: 'berlin-de', name: 'Berlin', country: 'Germany', lat: 52.5, lon: 13.4 };
+
+/** Makes the account of an address, unless it exists, and returns its id. */
+export async function sampleUser({ db, now }: ServerServices, authSubject: string): Promise<string> {
+  const [user] = await db
+    .insert(accounts)
+    .values({ authSubject, createdAt: new Date(now()) })
+    .onConflictDoUpdate({ target: accounts.authSubject, set: { authSubject } })
+    .returning();
+  if (!user) throw new Error('The sample account was not stored.');
+  return user.id;
+}
 
 export function homeIn(city: City): Change[] {
   const location = { id: city.id, ...placeOf(city), country: city.country, isMetro: true, saved: false };

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { accounts } from '@catkin/api/db/schema';
 import { METRO_AREAS } from '@catkin/api/services/city-list';
 import { zoneAt } from '@catkin/api/services/zones';
 import { momentAt } from '@catkin/core/time/local-time';
@@ -8,6 +7,7 @@ import {
   homeIn,
   sampleLog,
   sampleProfile,
+  sampleUser,
   upload,
   withSnapshots,
 } from '@catkin/dev/server/sample-records';
@@ -23,10 +23,7 @@ export async function seedAccount(
   { people = ['Mia'], home = BERLIN, logs = [], paidDays = 0 } = {},
 ) {
   const email = `${randomUUID().slice(0, 8)}@example.com`;
-  const [{ id: userId }] = await services.db
-    .insert(accounts)
-    .values({ authSubject: email, createdAt: new Date(services.now()) })
-    .returning();
+  const userId = await sampleUser(services, email);
   const profiles = people.map((person, rank) =>
     sampleProfile(userId, person.name ?? person, { hasAsthma: person.hasAsthma, rank }),
   );

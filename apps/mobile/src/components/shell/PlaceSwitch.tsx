@@ -10,7 +10,7 @@ import { placeText } from '../../i18n/places';
 import { Dialog } from '../kit/Dialog';
 import { Glyph } from '../kit/Glyph';
 import { ActionRow, RowGroup } from '../kit/Rows';
-import { Tappable } from '../kit/Tappable';
+import { TappableLine } from '../kit/TappableLine';
 import { Words } from '../kit/Words';
 
 /** Under a tab's title: whose air is shown. Choosing another place here only looks at it. */
@@ -33,11 +33,15 @@ export function PlaceSwitch({ date }: { date?: string }): ReactElement {
 
   return (
     <>
-      <Tappable aria-label={placeText.switchFrom(label)} onPress={() => setIsOpen(true)} style={styles.line}>
+      <TappableLine
+        aria-label={placeText.switchFrom(label)}
+        onPress={() => setIsOpen(true)}
+        style={styles.underTitle}
+      >
         <Glyph name="location" size={14} ink="secondary" />
         <Words variant="small">{label}</Words>
         <Glyph name="chevron-down" size={14} ink="secondary" />
-      </Tappable>
+      </TappableLine>
       {isOpen && (
         <Dialog title={placeText.switchTitle} onClose={() => setIsOpen(false)}>
           <RowGroup>
@@ -59,15 +63,4 @@ export function PlaceSwitch({ date }: { date?: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  // The tap target is taller than the line that it takes up.
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: GAP.xs,
-    maxWidth: '100%',
-    marginTop: -GAP.xl,
-    marginBottom: -GAP.sm,
-  },
-});
+const styles = StyleSheet.create({ underTitle: { marginTop: -GAP.xl } });
