@@ -37,7 +37,7 @@ const exchange = fc.record({
   fault: fc.constantFrom('none', 'none', 'loseRequest', 'loseReply', 'repeat', 'arriveLate', 'restart'),
   /** Which call, or for a restart which SQL statement, the fault strikes. */
   at: fc.nat(7),
-  /** Made while a reply is on its way. */
+  /** Made, and on another phone sometimes synced, while a reply is on its way. */
   meanwhile: fc.option(change),
 });
 const schedule = fc.record({
@@ -105,7 +105,11 @@ async function applyExchange(world, { phone: index, work, fault, at, meanwhile }
     if (strikes === 'repeat') await account.call(...request);
     const reply = await account.call(...request);
     device.databases.beforeStatement = () => undefined;
-    if (meanwhile && calls <= 2) await applyChange(world, meanwhile);
+    if (meanwhile && calls <= 2) {
+      await applyChange(world, meanwhile);
+      if (meanwhile.phone !== index && meanwhile.pick % 3 === 0)
+        await syncRecords(world.phones[meanwhile.phone].account);
+    }
     device.databases.beforeStatement = killAtStatement;
     if (strikes === 'loseReply') throw new Interrupted();
     return reply;
