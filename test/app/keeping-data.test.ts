@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { DEFAULT_ELIGIBILITY_RULE, eligibilityOf } from '@catkin/core/report/eligibility';
 import { putRecord } from '@catkin/core/sync/merge';
 import { MINUTE_MS } from '@catkin/core/time/instants';
@@ -128,6 +129,16 @@ test('a call that is never answered times out, and is made again', async () => {
   await expect
     .poll(() => serverRecords(api, 'log', userId), { timeout: 40_000, interval: 500 })
     .toHaveLength(1);
+});
+
+test('uploads that fail while pulls succeed still back off', async () => {
+  const { phone, mia } = await familyOnPhone(api);
+  const uploads = () => phone.wire.routes.filter((route) => route === 'PUT /sync').length;
+  phone.wire.fault = (route) => route === 'PUT /sync' && 'loseRequest';
+  await saveLog(phone.account, randomUUID(), draftFor(mia));
+  await expect.poll(uploads, { timeout: 30_000 }).toBeGreaterThan(0);
+  await pause(1000);
+  expect(uploads()).toBeLessThan(6);
 });
 
 test('a server restored from a backup gets back what the phone holds', async () => {

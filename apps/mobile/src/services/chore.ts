@@ -25,6 +25,11 @@ export class Chore {
     return this.next;
   }
 
+  /** Its last run failed, so it will try again by itself. */
+  get isRetrying(): boolean {
+    return this.failures > 0;
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.timer);

@@ -70,8 +70,8 @@ export class Upkeep {
         if (key === 'openPurchase' && memory.get(key) === 'begun') void this.chores.entitlement.run();
       }),
       this.connection.subscribe((now, before) => {
-        // Sync retries eagerly, and so finds out when the server is back.
-        if (!now.isOnline && before.isOnline) void this.chores.sync.run();
+        // Sync retries eagerly, and so finds out when the server is back. Once it is retrying, its pauses stand.
+        if (!now.isOnline && before.isOnline && !this.chores.sync.isRetrying) void this.chores.sync.run();
         // With one route dead behind a proxy, the connection flaps, and each flap would start everything again.
         const isRested = Math.abs(device.clock.now() - this.caughtUpAt) > EAGER.longestRetryMs;
         if (now.isOnline && !before.isOnline && isRested) void this.catchUp();
