@@ -1,6 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { startTransition, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { loadFonts } from './components/kit/fonts';
 import { SessionContext } from './hooks/use-account';
 import type { Device } from './platform/device';
@@ -21,8 +21,7 @@ export function launchCatkin(device: Device): Catkin {
 
   function App(): ReactElement {
     const [hasFonts, setHasFonts] = useState(false);
-    // As a transition, so that SQLite's answers are taken up while the router is being set up.
-    useEffect(() => void loadFonts().then(() => startTransition(() => setHasFonts(true))), []);
+    useEffect(() => void loadFonts().then(() => setHasFonts(true)), []);
     return <SessionContext value={session}>{hasFonts && <ExpoRoot context={routes} />}</SessionContext>;
   }
 
